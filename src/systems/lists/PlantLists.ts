@@ -1,0 +1,80 @@
+import type { Database, Transaction } from '@/systems/database/Database';
+import { insertRows } from '@/systems/database/Statements';
+import { getUnassignedListId } from '@/systems/lists/PlantListQueries';
+import { type PlantListInput, plantListSchema } from '@/systems/lists/PlantListSchema';
+import { consumeListQuota } from '@/systems/purchases/Quota';
+import type { PlantList } from '@/types/Models';
+
+export const PLANT_LIST_COLUMNS = [
+  'id',
+  'name',
+  'description',
+  'place',
+  'createdAt',
+  'updatedAt',
+  'coverPictureId',
+  'countsTowardQuota',
+  'isUnassigned',
+] as const;
+
+export interface ListDeletionOptions {
+  movePicturesToUnassigned: boolean;
+}
+
+/** Inserts a list and counts it against the quota. Throws `QuotaExceededError` at the limit. */
+export async function insertPlantList(
+  transaction: Transaction,
+  input: PlantListInput
+): Promise<PlantList> {
+  const now = Date.now();
+  const list: PlantList = {
+    ...plantListSchema.parse(input),
+    id: transaction.generateId(),
+    createdAt: now,
+    updatedAt: now,
+    coverPictureId: null,
+    countsTowardQuota: await consumeListQuota(transaction),
+    isUnassigned: false,
+  };
+  await insertRows(transaction, 'plantLists', PLANT_LIST_COLUMNS, [list]);
+  return list;
+}
+
+/** Runs `insertPlantList` in its own transaction. */
+export function createPlantList(database: Database, input: PlantListInput): Promise<PlantList> {
+  return database.runTransaction((transaction) => insertPlantList(transaction, input));
+}
+
+/** Replaces a list's name, place and description. Rejects for Unassigned. */
+export async function updatePlantList(
+  database: Database,
+  listId: string,
+  input: PlantListInput
+): Promise<void> {
+  const { name, place, description } = plantListSchema.parse(input);
+  await database.runTransaction((transaction) =>
+    transaction.executeStatement(
+      'UPDATE plantLists SET name = ?, place = ?, description = ?, updatedAt = ? WHERE id = ?',
+      [name, place, description, Date.now(), listId]
+    )
+  );
+}
+
+/** Deletes a list with its plants and markers. Entries stay. Rejects for Unassigned. */
+export function deletePlantList(
+  database: Database,
+  listId: string,
+  options: ListDeletionOptions
+): Promise<void> {
+  return database.runTransaction(async (transaction) => {
+    if (options.movePicturesToUnassigned) {
+      await transaction.executeStatement('UPDATE pictures SET listId = ? WHERE listId = ?', [
+        await getUnassignedListId(transaction),
+        listId,
+      ]);
+    } else {
+      await transaction.executeStatement('DELETE FROM pictures WHERE listId = ?', [listId]);
+    }
+    await transaction.executeStatement('DELETE FROM plantLists WHERE id = ?', [listId]);
+  });
+}

@@ -1,0 +1,27 @@
+import { z } from 'zod';
+import { collapseWhitespace, formatNumber } from '@/utils/formatText';
+
+export const MAX_LONG_TEXT_LENGTH = 100_000;
+
+function formatLengthMessage(maxLength: number): string {
+  return `Use at most ${formatNumber(maxLength)} characters.`;
+}
+
+/** One line of required text, with its whitespace collapsed. */
+export function createRequiredTextSchema(maxLength: number, emptyMessage: string) {
+  return z
+    .string()
+    .overwrite(collapseWhitespace)
+    .min(1, emptyMessage)
+    .max(maxLength, formatLengthMessage(maxLength));
+}
+
+/** Trimmed text. Blank and missing values become null. */
+export function createOptionalTextSchema(maxLength: number) {
+  return z
+    .string()
+    .trim()
+    .max(maxLength, formatLengthMessage(maxLength))
+    .nullish()
+    .transform((text) => text || null);
+}

@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { Pressable, Text, View } from 'react-native';
+import { mergeClassNames } from '@/utils/mergeClassNames';
+
+interface ListRowProps {
+  title: string;
+  subtitle?: string;
+  leading: ReactNode;
+  trailing?: ReactNode;
+  onPress(): void;
+  className?: string;
+  titleClassName?: string;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  leading,
+  trailing,
+  onPress,
+  className,
+  titleClassName,
+}: ListRowProps) {
+  return (
+    <Pressable
+      role="button"
+      onPress={() => onPress()}
+      className={mergeClassNames(
+        'flex-row items-center gap-3 px-4 py-1.5 active:opacity-60',
+        className
+      )}
+    >
+      {leading}
+      <View className="flex-1">
+        <Text
+          numberOfLines={2}
+          className={mergeClassNames(
+            'text-base font-medium leading-5 text-content',
+            titleClassName
+          )}
+        >
+          {title}
+        </Text>
+        {Boolean(subtitle) && (
+          <Text numberOfLines={1} className="text-sm text-content-muted">
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {trailing}
+    </Pressable>
+  );
+}

@@ -1,0 +1,46 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { Pressable, Text, View } from 'react-native';
+import { Icon } from '@/components/Icon';
+import { TONES, type Tone } from '@/components/tones';
+import { mergeClassNames } from '@/utils/mergeClassNames';
+
+interface NoticeProps {
+  tone: Tone;
+  icon: LucideIcon;
+  title: string;
+  detail?: string;
+  action?: { label: string; onPress(): void };
+  role?: 'alert';
+}
+
+/** A tinted message box. */
+export function Notice({ tone, icon, title, detail, action, role }: NoticeProps) {
+  const { backgroundClassName, textClassName, color } = TONES[tone];
+  return (
+    <View
+      className={mergeClassNames(
+        'flex-row items-center gap-3 rounded-2xl px-3.5',
+        backgroundClassName
+      )}
+    >
+      <Icon icon={icon} color={color} />
+      <View accessible role={role} className="flex-1 py-3">
+        <Text className={mergeClassNames('text-sm font-semibold', textClassName)}>{title}</Text>
+        {detail !== undefined && (
+          <Text className={mergeClassNames('text-sm', textClassName)}>{detail}</Text>
+        )}
+      </View>
+      {action && (
+        <Pressable
+          role="button"
+          onPress={() => action.onPress()}
+          className="min-h-11 min-w-11 max-w-[40%] justify-center active:opacity-60"
+        >
+          <Text className={mergeClassNames('text-right text-sm font-semibold', textClassName)}>
+            {action.label}
+          </Text>
+        </Pressable>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,43 @@
+import { Pressable, Text } from 'react-native';
+import { Icon } from '@/components/Icon';
+import type { IconAction } from '@/components/IconButton';
+import { mergeClassNames } from '@/utils/mergeClassNames';
+
+/** Labels in bars grow less than body text, as in the system's own bars. */
+export const BAR_MAX_FONT_SCALE = 1.3;
+
+interface ToolbarButtonProps extends IconAction {
+  isDestructive?: boolean;
+  isDisabled?: boolean;
+}
+
+export function ToolbarButton({
+  icon,
+  label,
+  onPress,
+  isDestructive = false,
+  isDisabled = false,
+}: ToolbarButtonProps) {
+  return (
+    <Pressable
+      role="button"
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      className={mergeClassNames(
+        'min-h-11 flex-1 items-center gap-1 active:opacity-60',
+        isDisabled && 'opacity-40'
+      )}
+    >
+      <Icon icon={icon} size={24} color={isDestructive ? 'danger' : 'content'} />
+      <Text
+        maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+        className={mergeClassNames(
+          'text-center text-xs font-medium text-content',
+          isDestructive && 'text-danger'
+        )}
+      >
+        {label}
+      </Text>
+    </Pressable>
+  );
+}

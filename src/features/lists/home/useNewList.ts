@@ -1,0 +1,18 @@
+import { useNavigation } from '@react-navigation/native';
+import { useAction } from '@/hooks/useAction';
+import { useDatabase } from '@/hooks/useRuntime';
+import { getQuotaStatus, QuotaExceededError } from '@/systems/purchases/Quota';
+
+/** Returns a function that opens the List Editor unless the quota is used up. */
+export function useNewList(): () => Promise<void> {
+  const navigation = useNavigation();
+  const database = useDatabase();
+
+  return useAction(async () => {
+    const quota = await getQuotaStatus(database);
+    if (!quota.canCreateList) {
+      throw new QuotaExceededError(quota.createdFreeLists);
+    }
+    navigation.navigate('ListEditor', {});
+  });
+}

@@ -1,0 +1,18 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { DictionaryScreen } from '@/features/dictionary/DictionaryScreen';
+import { HomeScreen } from '@/features/lists/home/HomeScreen';
+import { GalleryScreen } from '@/features/pictures/GalleryScreen';
+import { TabBar } from '@/navigation/TabBar';
+import type { TabRoutes } from '@/types/Routes';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+export function Tabs() {
+  return (
+    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+      <Tab.Screen name="Lists" component={HomeScreen} />
+      <Tab.Screen name="Gallery" component={GalleryScreen} />
+      <Tab.Screen name="Dictionary" component={DictionaryScreen} />
+    </Tab.Navigator>
+  );
+}

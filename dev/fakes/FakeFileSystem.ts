@@ -1,0 +1,125 @@
+import type { Observable } from '@legendapp/state';
+import { Buffer } from 'buffer';
+import type { FileSystem } from '@/types/services/FileSystem';
+import type { DeviceState } from './DeviceState';
+import type { FakeHost } from './FakeHost';
+
+const DOCUMENT_DIRECTORY = '/documents';
+const CACHE_DIRECTORY = '/cache';
+const LIBRARY_FILE_PREFIX = `${CACHE_DIRECTORY}/library-`;
+const FREE_SPACE_BYTES = 20 * 1024 ** 3;
+
+export interface FakeFile {
+  bytes: Uint8Array;
+  modifiedAt: number;
+}
+
+/** Files by absolute path. A directory is an empty file. */
+export type FileStore = Map<string, FakeFile>;
+
+export interface FakeFileSystem extends FileSystem {
+  readBytes(path: string): Uint8Array;
+  /** Writes a temporary file as a native library would, and returns its path. */
+  writeLibraryFile(name: string, bytes: Uint8Array): string;
+}
+
+function getParentPath(path: string): string {
+  return path.slice(0, path.lastIndexOf('/'));
+}
+
+/** An in-memory file system that rejects what react-native-fs rejects on either platform. */
+export function createFakeFileSystem(
+  { fileStore, getFileUri }: Pick<FakeHost, 'fileStore' | 'getFileUri'>,
+  device$: Observable<DeviceState>
+): FakeFileSystem {
+  function getFile(path: string): FakeFile {
+    const file = fileStore.get(path);
+    if (!file) {
+      throw new Error(`ENOENT: no such file or directory: ${path}`);
+    }
+    return file;
+  }
+
+  function assertNewPath(path: string) {
+    getFile(getParentPath(path));
+    if (fileStore.has(path)) {
+      throw new Error(`EEXIST: targetPath already exists: ${path}`);
+    }
+  }
+
+  function writeBytes(path: string, bytes: Uint8Array) {
+    getFile(getParentPath(path));
+    if (device$.disk.peek() === 'full') {
+      // The code with which iOS reports a full disk.
+      throw new Error(`ENOENT: could not write ${path}`);
+    }
+    fileStore.set(path, { bytes, modifiedAt: Date.now() });
+  }
+
+  function createDirectory(path: string) {
+    if (path !== '' && !fileStore.has(path)) {
+      createDirectory(getParentPath(path));
+      fileStore.set(path, { bytes: new Uint8Array(), modifiedAt: Date.now() });
+    }
+  }
+
+  function listPaths(prefix: string): string[] {
+    return [...fileStore.keys()].filter((path) => path.startsWith(prefix));
+  }
+
+  function getFileStats(path: string) {
+    const { bytes, modifiedAt } = getFile(path);
+    return { sizeBytes: bytes.length, modifiedAt };
+  }
+
+  createDirectory(DOCUMENT_DIRECTORY);
+  createDirectory(CACHE_DIRECTORY);
+
+  return {
+    documentDirectory: DOCUMENT_DIRECTORY,
+    cacheDirectory: CACHE_DIRECTORY,
+    getFileUri,
+    hasPath: async (path) => fileStore.has(path),
+    getFileStats: async (path) => getFileStats(path),
+    async listDirectory(directory) {
+      getFile(directory);
+      return listPaths(`${directory}/`)
+        .filter((path) => getParentPath(path) === directory)
+        .map((path) => ({ name: path.slice(directory.length + 1), ...getFileStats(path) }));
+    },
+    createDirectory: async (path) => createDirectory(path),
+    async moveFile(sourcePath, targetPath) {
+      assertNewPath(targetPath);
+      fileStore.set(targetPath, getFile(sourcePath));
+      fileStore.delete(sourcePath);
+    },
+    async copyFile(sourcePath, targetPath) {
+      assertNewPath(targetPath);
+      writeBytes(targetPath, getFile(sourcePath).bytes);
+    },
+    async deletePath(path) {
+      const descendantPaths = getFile(path).bytes.length === 0 ? listPaths(`${path}/`) : [];
+      for (const deletedPath of [path, ...descendantPaths]) {
+        fileStore.delete(deletedPath);
+      }
+    },
+    async readBase64(path, range) {
+      const { bytes } = getFile(path);
+      const slice = range ? bytes.subarray(range.position, range.position + range.length) : bytes;
+      return Buffer.from(slice).toString('base64');
+    },
+    writeBase64: async (path, base64) => writeBytes(path, Buffer.from(base64, 'base64')),
+    async appendBase64(path, base64) {
+      const existingBytes = fileStore.get(path)?.bytes ?? new Uint8Array();
+      writeBytes(path, Buffer.concat([existingBytes, Buffer.from(base64, 'base64')]));
+    },
+    getFreeSpaceBytes: async () => (device$.disk.peek() === 'full' ? 0 : FREE_SPACE_BYTES),
+    listLibraryTemporaryPaths: async () => listPaths(LIBRARY_FILE_PREFIX),
+    readBytes: (path) => getFile(path).bytes,
+    writeLibraryFile(name, bytes) {
+      const path = `${LIBRARY_FILE_PREFIX}${crypto.randomUUID()}-${name}`;
+      writeBytes(path, bytes);
+      return path;
+    },
+  };
+}

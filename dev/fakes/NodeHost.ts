@@ -1,0 +1,58 @@
+import type { Sqlite3Static } from '@sqlite.org/sqlite-wasm';
+import jpeg from 'jpeg-js';
+import type { ImageSize } from '@/types/services/ImageEditor';
+import type { FakeHost, HostFile } from './FakeHost';
+import { createWasmDatabaseFile } from './WasmDatabaseFile';
+
+/** A host for tests and benchmarks. It records what the app sends out of the device. */
+export interface NodeHost extends FakeHost {
+  /** What the next picker returns. */
+  filesToPick: HostFile[];
+  sharedFiles: HostFile[];
+  printedPages: string[];
+  openedUrls: string[];
+  appSettingsOpenCount: number;
+}
+
+/** Encodes a uniformly grey JPEG. */
+export function createJpeg({ width, height }: ImageSize, brightness = 128): Uint8Array {
+  const data = new Uint8Array(width * height * 4).fill(brightness);
+  return new Uint8Array(jpeg.encode({ width, height, data }).data);
+}
+
+export function createNodeHost(sqlite: Sqlite3Static, databaseSnapshot?: Uint8Array): NodeHost {
+  const keyValues = new Map<string, string>();
+  const host: NodeHost = {
+    filesToPick: [],
+    sharedFiles: [],
+    printedPages: [],
+    openedUrls: [],
+    appSettingsOpenCount: 0,
+    fileStore: new Map(),
+    databaseFile: createWasmDatabaseFile(sqlite, databaseSnapshot),
+    keyValueStorage: {
+      getItem: async (key) => keyValues.get(key) ?? null,
+      async setItem(key, value) {
+        keyValues.set(key, value);
+      },
+    },
+    imageCodec: {
+      async getImageSize(bytes) {
+        const { width, height } = jpeg.decode(bytes);
+        return { width, height };
+      },
+      encodeJpeg: async (_bytes, size) => createJpeg(size),
+    },
+    getFileUri: (path) => `file://${path}`,
+    takePhoto: async () => createJpeg({ width: 16, height: 12 }),
+    pickFiles: async () => host.filesToPick.splice(0),
+    shareFiles: (files) => host.sharedFiles.push(...files),
+    printPage: (html) => host.printedPages.push(html),
+    openUrl: (url) => host.openedUrls.push(url),
+    openAppSettings() {
+      host.appSettingsOpenCount += 1;
+    },
+    terminateProcess: () => new Promise(() => undefined),
+  };
+  return host;
+}

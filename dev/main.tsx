@@ -1,0 +1,20 @@
+import '@fontsource-variable/inter/wght.css';
+import '@fontsource-variable/inter/wght-italic.css';
+import '../global.css';
+import './preview/preview.css';
+import { createRoot } from 'react-dom/client';
+import { App } from '@/App';
+import { ControlPanel } from './preview/ControlPanel';
+import { PhoneFrame } from './preview/PhoneFrame';
+import { startPreviewDevice } from './preview/startPreviewDevice';
+
+const { device$, services } = await startPreviewDevice();
+
+createRoot(document.getElementById('root') ?? document.body).render(
+  <>
+    <PhoneFrame>
+      <App services={services} />
+    </PhoneFrame>
+    <ControlPanel device$={device$} />
+  </>
+);

@@ -10,9 +10,7 @@ import { createMarker } from '@/systems/markers/Markers';
 import { saveCameraPhoto } from '@/systems/pictures/PictureCapture';
 import { generatePictureFilePath } from '@/systems/pictures/PictureFiles';
 import { setPictureLocation } from '@/systems/pictures/Pictures';
-import { startSystems } from '@/systems/Startup';
 import type { SystemContext } from '@/systems/SystemContext';
-import type { Services } from '@/types/Services';
 import { getSampleEntries } from './sampleEntries';
 import { SAMPLE_LISTS, type SampleList } from './sampleLists';
 
@@ -20,7 +18,7 @@ const FIRST_PICTURE_MINUTE = 600;
 const MINUTES_BETWEEN_PICTURES = 14;
 const MARKER_AGE_DAYS = 12;
 
-type LoadPicture = (name: string) => Promise<Uint8Array>;
+export type LoadPicture = (name: string) => Promise<Uint8Array>;
 
 async function getEntryId({ database }: SystemContext, scientificName: string): Promise<string> {
   const entry = await findOrCreateEntry(database, { scientificName });
@@ -60,8 +58,7 @@ async function createPictures(
 }
 
 /** Fills an empty device with two lists, unassigned pictures, markers and 30 entries. */
-export async function createSampleLibrary(services: Services, loadPicture: LoadPicture) {
-  const { context } = await startSystems(services);
+export async function createSampleLibrary(context: SystemContext, loadPicture: LoadPicture) {
   const { database } = context;
   for (const entry of getSampleEntries()) {
     await findOrCreateEntry(database, entry);

@@ -15,6 +15,12 @@ export const test = baseTest.extend({
   },
 });
 
+/** Opens the preview with the URL parameters in `query`, and waits for Home. */
+export async function openApp(page, query = '') {
+  await page.goto(`/?${query}`);
+  await page.getByRole('button', { name: 'Unassigned' }).waitFor({ timeout: 90_000 });
+}
+
 export function pressButton(page, name) {
   return page.getByRole('button', { name }).click();
 }

@@ -30,6 +30,9 @@ export interface FakeHost {
   /** Resolves with no files when the user cancels. */
   pickFiles(options: PickOptions): Promise<HostFile[]>;
   shareFiles(files: HostFile[]): void;
+  saveToGallery(file: HostFile): void;
+  /** Reports the files that are opened with the app. Returns the unsubscribe function. */
+  subscribeToOpenedFiles(listener: (file: HostFile) => void): () => void;
   printPage(html: string): void;
   openUrl(url: string): void;
   openAppSettings(): void;

@@ -1,12 +1,20 @@
 import type { Observable } from '@legendapp/state';
+import { reverseGeocode } from '@/systems/geocoding/ReverseGeocoder';
 import type { Services } from '@/types/Services';
 import type { DeviceState } from './DeviceState';
+import { createFakeBilling } from './FakeBilling';
 import { createFakeCamera } from './FakeCamera';
+import { createFakeDeviceGallery } from './FakeDeviceGallery';
+import { createFakeDocumentPicker } from './FakeDocumentPicker';
 import { createFakeFileSystem } from './FakeFileSystem';
 import type { FakeHost } from './FakeHost';
 import { createFakeImageEditor } from './FakeImageEditor';
+import { createFakeIncomingFiles } from './FakeIncomingFiles';
 import { createFakeLocation } from './FakeLocation';
+import { createFakePhotoPicker } from './FakePhotoPicker';
+import { createFakeShareSheet } from './FakeShareSheet';
 
+/** Imports no React Native code, so it also runs in plain Node. A UI needs `addFakeViews` too. */
 export function createFakeServices(host: FakeHost, device$: Observable<DeviceState>): Services {
   const files = createFakeFileSystem(host, device$);
   return {
@@ -26,5 +34,15 @@ export function createFakeServices(host: FakeHost, device$: Observable<DeviceSta
       canOpenUrl: async (url) => url.startsWith('https:'),
       openAppSettings: async () => host.openAppSettings(),
     },
+    photoPicker: createFakePhotoPicker(host, files),
+    deviceGallery: createFakeDeviceGallery(host, files, device$),
+    documentPicker: createFakeDocumentPicker(host, files),
+    incomingFiles: createFakeIncomingFiles(host, files),
+    shareSheet: createFakeShareSheet(host, files),
+    printer: { printHtml: async (html) => host.printPage(html) },
+    billing: createFakeBilling(host, device$),
+    reverseGeocode,
+    MapView: null,
+    DatePicker: () => null,
   };
 }

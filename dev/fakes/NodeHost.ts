@@ -9,6 +9,9 @@ export interface NodeHost extends FakeHost {
   /** What the next picker returns. */
   filesToPick: HostFile[];
   sharedFiles: HostFile[];
+  galleryFiles: HostFile[];
+  /** Simulates "Open with". It is set while the app is listening. */
+  openFileWithApp?: (file: HostFile) => void;
   printedPages: string[];
   openedUrls: string[];
   appSettingsOpenCount: number;
@@ -25,6 +28,7 @@ export function createNodeHost(sqlite: Sqlite3Static, databaseSnapshot?: Uint8Ar
   const host: NodeHost = {
     filesToPick: [],
     sharedFiles: [],
+    galleryFiles: [],
     printedPages: [],
     openedUrls: [],
     appSettingsOpenCount: 0,
@@ -47,6 +51,13 @@ export function createNodeHost(sqlite: Sqlite3Static, databaseSnapshot?: Uint8Ar
     takePhoto: async () => createJpeg({ width: 16, height: 12 }),
     pickFiles: async () => host.filesToPick.splice(0),
     shareFiles: (files) => host.sharedFiles.push(...files),
+    saveToGallery: (file) => host.galleryFiles.push(file),
+    subscribeToOpenedFiles(listener) {
+      host.openFileWithApp = listener;
+      return () => {
+        host.openFileWithApp = undefined;
+      };
+    },
     printPage: (html) => host.printedPages.push(html),
     openUrl: (url) => host.openedUrls.push(url),
     openAppSettings() {

@@ -27,8 +27,26 @@ export async function pickComputerFiles({ accept, isMultiple }: PickOptions): Pr
     input.oncancel = resolve;
     input.click();
   });
+  return readBrowserFiles(input.files);
+}
+
+/** Dropping a file on the page stands for "Open with". */
+export function subscribeToDroppedFiles(listener: (file: HostFile) => void): () => void {
+  window.ondragover = (event) => event.preventDefault();
+  window.ondrop = async (event) => {
+    event.preventDefault();
+    for (const file of await readBrowserFiles(event.dataTransfer?.files)) {
+      listener(file);
+    }
+  };
+  return () => {
+    window.ondrop = null;
+  };
+}
+
+function readBrowserFiles(files: FileList | null | undefined): Promise<HostFile[]> {
   return Promise.all(
-    [...(input.files ?? [])].map(async (file) => ({
+    [...(files ?? [])].map(async (file) => ({
       name: file.name,
       bytes: new Uint8Array(await file.arrayBuffer()),
     }))

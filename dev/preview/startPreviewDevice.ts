@@ -3,9 +3,15 @@ import { createDeviceState } from '../fakes/DeviceState';
 import type { FakeHost } from '../fakes/FakeHost';
 import { createFakeServices } from '../fakes/FakeServices';
 import { createWasmDatabaseFile } from '../fakes/WasmDatabaseFile';
-import { createSampleLibrary } from '../samples/createSampleLibrary';
 import { SAMPLE_PICTURE_NAMES } from '../samples/sampleLists';
-import { downloadFiles, getObjectUrl, pickComputerFiles, printPage } from './browserFiles';
+import { GENERATED_LIBRARY_SIZES, seedDevice } from '../samples/seedDevice';
+import {
+  downloadFiles,
+  getObjectUrl,
+  pickComputerFiles,
+  printPage,
+  subscribeToDroppedFiles,
+} from './browserFiles';
 import { canvasImageCodec } from './canvasImageCodec';
 import { clearDeviceStorage, openDeviceStorage } from './deviceStorage';
 
@@ -17,7 +23,7 @@ async function fetchSamplePicture(name: string): Promise<Uint8Array> {
 /** Builds the fake phone from the URL parameters and the data that the browser has stored. */
 export async function startPreviewDevice() {
   const url = new URL(window.location.href);
-  const seed = url.searchParams.get('seed');
+  const seed = url.searchParams.get('seed') ?? '';
   if (seed) {
     await clearDeviceStorage();
     // A reload must keep the data instead of seeding again.
@@ -43,6 +49,8 @@ export async function startPreviewDevice() {
       ),
     pickFiles: pickComputerFiles,
     shareFiles: downloadFiles,
+    saveToGallery: (file) => downloadFiles([file]),
+    subscribeToOpenedFiles: subscribeToDroppedFiles,
     printPage,
     openUrl: (externalUrl) => window.open(externalUrl, '_blank', 'noopener'),
     openAppSettings: () => window.alert('A phone opens its Settings app here.'),
@@ -54,9 +62,11 @@ export async function startPreviewDevice() {
   const device$ = createDeviceState(Object.fromEntries(url.searchParams));
 
   if (!databaseSnapshot && seed !== 'empty') {
-    // The default state, so that parameters such as disk=full do not affect the seeding.
-    await createSampleLibrary(createFakeServices(host, createDeviceState({})), fetchSamplePicture);
+    await seedDevice(host, seed, fetchSamplePicture);
   }
-  databaseFile.subscribeToCommits(() => saveChanges(databaseFile.exportSnapshot()));
+  // A generated library is too large to copy to the browser's storage at each commit.
+  if (!(seed in GENERATED_LIBRARY_SIZES)) {
+    databaseFile.subscribeToCommits(() => saveChanges(databaseFile.exportSnapshot()));
+  }
   return { device$, services: createFakeServices(host, device$) };
 }

@@ -1,11 +1,20 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { ErrorBoundary } from '@/components/ErrorBoundary';
+import { EntryEditorScreen } from '@/features/dictionary/editor/EntryEditorScreen';
+import { EntryScreen } from '@/features/dictionary/entry/EntryScreen';
+import { ImportReviewScreen } from '@/features/import/ImportReviewScreen';
 import { ListDetailScreen } from '@/features/lists/detail/ListDetailScreen';
 import { ListEditorScreen } from '@/features/lists/editor/ListEditorScreen';
 import { ListPlantScreen } from '@/features/lists/plants/ListPlantScreen';
+import { MarkerEditorScreen } from '@/features/markers/editor/MarkerEditorScreen';
+import { FindAgainScreen } from '@/features/markers/find/FindAgainScreen';
+import { MapScreen } from '@/features/markers/map/MapScreen';
 import { ListPicturesScreen } from '@/features/pictures/ListPicturesScreen';
 import { PictureDetailScreen } from '@/features/pictures/PictureDetailScreen';
 import { UnassignedScreen } from '@/features/pictures/UnassignedScreen';
+import { AboutScreen } from '@/features/settings/AboutScreen';
+import { SettingsScreen } from '@/features/settings/SettingsScreen';
+import { UpgradeScreen } from '@/features/upgrade/UpgradeScreen';
 import { Tabs } from '@/navigation/Tabs';
 import type { StackRoutes } from '@/types/Routes';
 
@@ -28,7 +37,20 @@ export function RootStack() {
       <Stack.Screen name="ListPlant" component={ListPlantScreen} />
       <Stack.Screen name="ListPictures" component={ListPicturesScreen} />
       <Stack.Screen name="Unassigned" component={UnassignedScreen} />
-      <Stack.Screen name="PictureDetail" component={PictureDetailScreen} />
+      <Stack.Screen
+        name="PictureDetail"
+        component={PictureDetailScreen}
+        options={{ animation: 'fade', animationDuration: 200 }}
+      />
+      <Stack.Screen name="Entry" component={EntryScreen} />
+      <Stack.Screen name="EntryEditor" component={EntryEditorScreen} />
+      <Stack.Screen name="MarkerEditor" component={MarkerEditorScreen} />
+      <Stack.Screen name="Map" component={MapScreen} />
+      <Stack.Screen name="FindAgain" component={FindAgainScreen} />
+      <Stack.Screen name="Upgrade" component={UpgradeScreen} />
+      <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="About" component={AboutScreen} />
+      <Stack.Screen name="ImportReview" component={ImportReviewScreen} />
     </Stack.Navigator>
   );
 }

@@ -1,4 +1,5 @@
 import { openDatabase } from '@/systems/database/Database';
+import { startGeocodeWorker } from '@/systems/geocoding/GeocodeWorker';
 import {
   discardInterruptedStagedFiles,
   startFileDeletionWorker,
@@ -34,6 +35,7 @@ export async function startSystems(services: Services): Promise<StartupResult> {
 
 /** The work that runs behind the first screen. Returns the number of pictures it recovered. */
 export async function runStartupMaintenance(context: SystemContext): Promise<number> {
+  startGeocodeWorker(context);
   await startFileDeletionWorker(context);
   return recoverOrphanedFiles(context);
 }

@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { PictureFilter } from '@/types/Models';
+import type { ImportJob, PictureFilter } from '@/types/Models';
+import type { PickedFile } from '@/types/services/DocumentPicker';
 
 export type TabRoutes = {
   Lists: undefined;
@@ -17,6 +18,19 @@ export type StackRoutes = {
   ListPictures: { listId: string; isUnlabelledOnly?: boolean };
   Unassigned: undefined;
   PictureDetail: { pictureId: string; filter: PictureFilter };
+  Entry: { entryId: string };
+  /** Creates an entry, starting from `scientificName`, when `entryId` is omitted. */
+  EntryEditor: { entryId?: string; scientificName?: string };
+  /** Creates a marker when `markerId` is omitted, for the plant or at the picture if given. */
+  MarkerEditor: { listId: string; markerId?: string; entryId?: string; pictureId?: string };
+  /** Opens with the card of `markerId` if given. */
+  Map: { listId: string; markerId?: string };
+  FindAgain: { markerId: string } | { pictureId: string };
+  /** On success, `nextRoute` replaces Upgrade. Without it, the previous screen returns. */
+  Upgrade: { nextRoute?: 'ListEditor' };
+  Settings: undefined;
+  About: undefined;
+  ImportReview: { file: PickedFile; kind: ImportJob['kind'] };
 };
 
 export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;

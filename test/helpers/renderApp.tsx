@@ -1,6 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { App } from '@/App';
+import { addFakeViews } from '../../dev/fakes/FakeViews';
 import { createTestDevice } from './testDevice';
 
 const SAFE_AREA_METRICS = {
@@ -28,6 +29,7 @@ export async function settleApp() {
  */
 export async function renderApp(device = createTestDevice()) {
   jest.useFakeTimers({ now: Date.now() });
+  addFakeViews(device.services, device.device$);
   render(
     <SafeAreaProvider initialMetrics={SAFE_AREA_METRICS}>
       <App services={device.services} />

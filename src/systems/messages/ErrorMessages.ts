@@ -1,4 +1,7 @@
 import { NewerDatabaseError } from '@/systems/database/Migrations';
+import { getArchiveErrorMessage } from '@/systems/messages/ArchiveErrorMessages';
+import { getExportErrorMessage } from '@/systems/messages/ExportErrorMessages';
+import { getImportErrorMessage } from '@/systems/messages/ImportErrorMessages';
 import type { UserMessage } from '@/systems/messages/UserMessage';
 import { FREE_LIST_LIMIT, QuotaExceededError } from '@/systems/purchases/Quota';
 import { isNotEnoughSpaceError } from '@/systems/storage/StorageErrors';
@@ -25,5 +28,7 @@ export function getErrorMessage(error: unknown): UserMessage | null {
       detail: 'Your lists were saved by a newer version. They are safe, and open after the update.',
     };
   }
-  return null;
+  return (
+    getImportErrorMessage(error) ?? getExportErrorMessage(error) ?? getArchiveErrorMessage(error)
+  );
 }

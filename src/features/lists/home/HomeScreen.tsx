@@ -1,12 +1,17 @@
+import { useNavigation } from '@react-navigation/native';
 import Camera from 'lucide-react-native/icons/camera';
+import FileDown from 'lucide-react-native/icons/file-down';
 import Plus from 'lucide-react-native/icons/plus';
+import Settings from 'lucide-react-native/icons/settings';
 import Sprout from 'lucide-react-native/icons/sprout';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from '@/components/FloatingButton';
+import { IconButton } from '@/components/IconButton';
 import { LargeTitle } from '@/components/LargeTitle';
 import { Screen } from '@/components/Screen';
 import { VirtualList } from '@/components/VirtualList';
+import { useImportMenu } from '@/features/import/useImportMenu';
 import { ListCard } from '@/features/lists/home/ListCard';
 import { NewListRow } from '@/features/lists/home/NewListRow';
 import { UnassignedRow } from '@/features/lists/home/UnassignedRow';
@@ -39,6 +44,8 @@ export function HomeScreen() {
   const counts = useDatabaseQuery(getLibraryCounts);
   const quota = useDatabaseQuery(getQuotaStatus);
   const { rows: lists, loadNextPage } = usePagedQuery(getPlantListPage);
+  const navigation = useNavigation();
+  const showImportMenu = useImportMenu();
   const startNewList = useNewList();
   const openCamera = useCamera({});
 
@@ -55,12 +62,23 @@ export function HomeScreen() {
       detail="Make a list for a walk, a garden or a survey. Its plants, pictures and markers stay together."
     >
       <Button label="Create a list" icon={Plus} onPress={startNewList} />
+      <Button label="Import a list" variant="secondary" onPress={showImportMenu} />
     </EmptyState>
+  );
+  const actions = (
+    <>
+      <IconButton icon={FileDown} label="Import" onPress={showImportMenu} />
+      <IconButton
+        icon={Settings}
+        label="Settings"
+        onPress={() => navigation.navigate('Settings')}
+      />
+    </>
   );
 
   return (
     <Screen>
-      <LargeTitle title="Lists" subtitle={formatSubtitle(counts, quota)} />
+      <LargeTitle title="Lists" subtitle={formatSubtitle(counts, quota)} actions={actions} />
       {isNewListFixed && newListRow}
       <VirtualList
         rows={lists}

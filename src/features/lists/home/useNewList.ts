@@ -1,18 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { useAction } from '@/hooks/useAction';
 import { useDatabase } from '@/hooks/useRuntime';
-import { getQuotaStatus, QuotaExceededError } from '@/systems/purchases/Quota';
+import { getQuotaStatus } from '@/systems/purchases/Quota';
 
-/** Returns a function that opens the List Editor unless the quota is used up. */
+/** Returns a function that opens the List Editor, after Upgrade when the quota is used up. */
 export function useNewList(): () => Promise<void> {
   const navigation = useNavigation();
   const database = useDatabase();
 
   return useAction(async () => {
     const quota = await getQuotaStatus(database);
-    if (!quota.canCreateList) {
-      throw new QuotaExceededError(quota.createdFreeLists);
+    if (quota.canCreateList) {
+      navigation.navigate('ListEditor', {});
+    } else {
+      navigation.navigate('Upgrade', { nextRoute: 'ListEditor' });
     }
-    navigation.navigate('ListEditor', {});
   });
 }

@@ -1,0 +1,4 @@
+// TODO: implement.
+export async function inspectImport(_kind: 'csv' | 'herbarium', _path: string): Promise<object> {
+  throw new Error('Not implemented');
+}

@@ -1,0 +1,11 @@
+// TODO: implement.
+import { NavigationBar } from '@/components/NavigationBar';
+import { Screen } from '@/components/Screen';
+
+export function ImportReviewScreen() {
+  return (
+    <Screen>
+      <NavigationBar title="ImportReview" />
+    </Screen>
+  );
+}

@@ -1,0 +1,3 @@
+// TODO: implement.
+/** Handles the files that other apps open with Florula. */
+export function useIncomingFiles(): void {}

@@ -1,0 +1,6 @@
+// TODO: implement.
+import type { DatePickerProps } from '@/types/services/DatePicker';
+
+export function DatePickerAdapter(_props: DatePickerProps) {
+  return null;
+}

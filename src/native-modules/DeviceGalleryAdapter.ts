@@ -1,0 +1,10 @@
+// TODO: implement.
+import type { DeviceGallery } from '@/types/services/DeviceGallery';
+
+export function createDeviceGalleryAdapter(): DeviceGallery {
+  return {
+    savePhoto() {
+      throw new Error('Not implemented');
+    },
+  };
+}

@@ -1,0 +1,10 @@
+// TODO: implement.
+import type { Printer } from '@/types/services/Printer';
+
+export function createPrinterAdapter(): Printer {
+  return {
+    printHtml() {
+      throw new Error('Not implemented');
+    },
+  };
+}

@@ -1,0 +1,4 @@
+// TODO: implement.
+export interface DeviceGallery {
+  savePhoto(path: string): Promise<'saved' | 'denied'>;
+}

@@ -1,0 +1,4 @@
+// TODO: implement.
+export interface IncomingFiles {
+  subscribeToFiles(listener: (uri: string) => void): () => void;
+}

@@ -1,0 +1,4 @@
+// TODO: implement.
+export interface MapViewProps {
+  label: string;
+}

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { AppRegistry } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { App } from '@/App';
+import { setNativeAppearance } from '@/native-modules/AppearanceAdapter';
 import { createNativeServices } from '@/native-modules/NativeServices';
 import { name as appName } from './app.json';
 
@@ -12,7 +13,7 @@ function Root({ hasMapsKey }) {
   const [services] = useState(() => createNativeServices({ hasMapsKey }));
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-      <App services={services} />
+      <App services={services} onAppearanceChange={setNativeAppearance} />
     </SafeAreaProvider>
   );
 }

@@ -1,19 +1,33 @@
 import { useValue } from '@legendapp/state/react';
+import { useEffect } from 'react';
 import { useColorScheme, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ErrorBoundary } from '@/components/ErrorBoundary';
 import { ErrorScreen } from '@/components/ErrorScreen';
+import { useEntitlementSync } from '@/features/upgrade/useEntitlementSync';
 import { RuntimeContext } from '@/hooks/useRuntime';
 import { useStartup } from '@/hooks/useStartup';
 import { AppNavigation } from '@/navigation/AppNavigation';
+import type { Settings } from '@/settings/SettingsStore';
 import { ThemeProvider } from '@/theme/ThemeProvider';
 import type { Services } from '@/types/Services';
 
+interface AppProps {
+  services: Services;
+  /** Lets the entry point apply the Appearance setting to views that React does not draw. */
+  onAppearanceChange?(appearance: Settings['appearance']): void;
+}
+
 /** The entry point provides `services` and, around this component, the safe area. */
-export function App({ services }: { services: Services }) {
+export function App({ services, onAppearanceChange }: AppProps) {
   const { runtime, failure, retryStartup } = useStartup(services);
   const systemColorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const appearance = useValue(() => runtime?.settings$.appearance.get() ?? 'system');
+  useEntitlementSync(runtime);
+
+  useEffect(() => {
+    onAppearanceChange?.(appearance);
+  }, [appearance, onAppearanceChange]);
 
   return (
     <GestureHandlerRootView style={{ flex: 1 }}>

@@ -18,7 +18,7 @@ export const deviceStateSchema = z.object({
   disk: z.enum(['free', 'full']).default('free').describe('Disk'),
   mapsKey: z.enum(['present', 'missing']).default('present').describe('Maps key'),
   purchase: z
-    .enum(['success', 'slow', 'cancelled', 'pending', 'unavailable', 'owned'])
+    .enum(['success', 'slow', 'cancelled', 'pending', 'unavailable', 'owned', 'approved'])
     .default('success')
     .describe('Purchase'),
 });

@@ -1,6 +1,7 @@
 import type { SqlReader } from '@/systems/database/Database';
 import type { Page } from '@/systems/database/Statements';
 import { type PlantSummary, selectPlantSummaries } from '@/systems/dictionary/PlantSummaries';
+import { getQueryWords } from '@/systems/dictionary/SearchWords';
 import type { SqlParameter } from '@/types/services/SqlDriver';
 
 export interface EntryFilter {
@@ -17,13 +18,13 @@ export function buildSearchCondition(searchText: string): {
   sql: string;
   parameters: SqlParameter[];
 } {
-  const words = searchText.split(/\s+/).filter(Boolean);
+  const words = getQueryWords(searchText);
   if (words.length === 0) {
     return { sql: 'TRUE', parameters: [] };
   }
   return {
     sql: 'entry.searchId IN (SELECT rowid FROM dictionaryEntriesSearch(?))',
-    parameters: [words.map((word) => `"${word.replaceAll('"', '""')}"*`).join(' ')],
+    parameters: [words.map((word) => `"${word}"*`).join(' ')],
   };
 }
 

@@ -1,5 +1,20 @@
 import type { Database, Transaction } from '@/systems/database/Database';
+import { insertRows } from '@/systems/database/Statements';
 import type { ListPlant } from '@/types/Models';
+
+export const LIST_PLANT_COLUMNS = [
+  'id',
+  'listId',
+  'entryId',
+  'notes',
+  'addedAt',
+  'firstObservedAt',
+] as const;
+
+/** Inserts complete rows. Rejects when a list already has one of the entries. */
+export function insertListPlants(transaction: Transaction, plants: ListPlant[]): Promise<void> {
+  return insertRows(transaction, 'listPlants', LIST_PLANT_COLUMNS, plants);
+}
 
 /**
  * Adds the plant to the list unless it is there, and sets `firstObservedAt` unless it is set.

@@ -1,5 +1,13 @@
+const INDEX_NEW_ROW = `
+  INSERT INTO dictionaryEntriesSearch (rowid, indexedWords)
+  VALUES (new.searchId, new.indexedWords);`;
+const UNINDEX_OLD_ROW = `
+  INSERT INTO dictionaryEntriesSearch (dictionaryEntriesSearch, rowid, indexedWords)
+  VALUES ('delete', old.searchId, old.indexedWords);`;
+
 export const DICTIONARY_SCHEMA = [
   // searchId links an entry to the full-text index; an implicit rowid could change on VACUUM.
+  // indexedWords holds the names as buildIndexedWords folds them for that index.
   `CREATE TABLE dictionaryEntries (
     searchId INTEGER PRIMARY KEY,
     id TEXT NOT NULL UNIQUE,
@@ -12,6 +20,7 @@ export const DICTIONARY_SCHEMA = [
     bloomMonths TEXT NOT NULL CHECK (json_type(bloomMonths) = 'array'),
     source TEXT NOT NULL CHECK (source IN ('user', 'csv', 'herbarium', 'shared')),
     updatedAt INTEGER NOT NULL,
+    indexedWords TEXT NOT NULL,
     pictureCount INTEGER NOT NULL DEFAULT 0
   ) STRICT`,
   'CREATE UNIQUE INDEX picturedEntriesByName ON dictionaryEntries (normalizedName) WHERE pictureCount > 0',
@@ -24,29 +33,23 @@ export const DICTIONARY_SCHEMA = [
   'INSERT INTO dictionaryCounts (id, entryCount, picturedEntryCount) VALUES (1, 0, 0)',
 
   `CREATE VIRTUAL TABLE dictionaryEntriesSearch USING fts5 (
-    scientificName, commonNames, family,
-    content = 'dictionaryEntries', content_rowid = 'searchId',
-    tokenize = 'unicode61 remove_diacritics 2', prefix = '1 2 3'
+    indexedWords, content = 'dictionaryEntries', content_rowid = 'searchId',
+    tokenize = 'ascii', prefix = '1 2', detail = none, columnsize = 0
   )`,
+  'CREATE VIRTUAL TABLE dictionaryEntriesTerms USING fts5vocab (dictionaryEntriesSearch, row)',
 
   `CREATE TRIGGER afterEntryInsert AFTER INSERT ON dictionaryEntries BEGIN
     UPDATE dictionaryCounts SET entryCount = entryCount + 1;
-    INSERT INTO dictionaryEntriesSearch (rowid, scientificName, commonNames, family)
-    VALUES (new.searchId, new.scientificName, new.commonNames, new.family);
+    ${INDEX_NEW_ROW}
   END`,
   `CREATE TRIGGER afterEntryDelete AFTER DELETE ON dictionaryEntries BEGIN
     UPDATE dictionaryCounts SET entryCount = entryCount - 1;
-    INSERT INTO dictionaryEntriesSearch
-      (dictionaryEntriesSearch, rowid, scientificName, commonNames, family)
-    VALUES ('delete', old.searchId, old.scientificName, old.commonNames, old.family);
+    ${UNINDEX_OLD_ROW}
   END`,
-  `CREATE TRIGGER afterEntryNamesUpdate
-   AFTER UPDATE OF scientificName, commonNames, family ON dictionaryEntries BEGIN
-    INSERT INTO dictionaryEntriesSearch
-      (dictionaryEntriesSearch, rowid, scientificName, commonNames, family)
-    VALUES ('delete', old.searchId, old.scientificName, old.commonNames, old.family);
-    INSERT INTO dictionaryEntriesSearch (rowid, scientificName, commonNames, family)
-    VALUES (new.searchId, new.scientificName, new.commonNames, new.family);
+  `CREATE TRIGGER afterEntryWordsUpdate AFTER UPDATE OF indexedWords ON dictionaryEntries
+   WHEN new.indexedWords <> old.indexedWords BEGIN
+    ${UNINDEX_OLD_ROW}
+    ${INDEX_NEW_ROW}
   END`,
   `CREATE TRIGGER afterEntryPictureCountUpdate AFTER UPDATE OF pictureCount ON dictionaryEntries
    WHEN (old.pictureCount > 0) <> (new.pictureCount > 0) BEGIN

@@ -9,6 +9,7 @@ function buildCountUpdate(row: 'new' | 'old'): string {
 }
 
 export const MARKER_SCHEMA = [
+  // isGeocodeDeferred marks a pending marker whose first lookup gave no label.
   `CREATE TABLE markers (
     id TEXT PRIMARY KEY,
     listId TEXT NOT NULL REFERENCES plantLists (id) ON DELETE CASCADE,
@@ -23,12 +24,14 @@ export const MARKER_SCHEMA = [
     elevationM REAL,
     placeLabel TEXT,
     isGeocodePending INTEGER NOT NULL CHECK (isGeocodePending IN (0, 1)),
+    isGeocodeDeferred INTEGER NOT NULL DEFAULT 0 CHECK (isGeocodeDeferred IN (0, 1)),
     visibility TEXT NOT NULL CHECK (visibility IN ('public', 'private')),
     observedAt INTEGER
   ) STRICT`,
   'CREATE INDEX markersByList ON markers (listId, observedAt)',
-  'CREATE INDEX markersByEntry ON markers (entryId, listId)',
+  'CREATE INDEX markersByEntry ON markers (entryId, listId, observedAt)',
   'CREATE INDEX markersByPicture ON markers (pictureId) WHERE pictureId IS NOT NULL',
+  'CREATE INDEX markersPendingGeocode ON markers (isGeocodeDeferred) WHERE isGeocodePending = 1',
 
   `CREATE TRIGGER afterMarkerInsert AFTER INSERT ON markers BEGIN ${buildCountUpdate('new')} END`,
   `CREATE TRIGGER afterMarkerDelete AFTER DELETE ON markers BEGIN ${buildCountUpdate('old')} END`,

@@ -1,7 +1,131 @@
-// TODO: implement.
-export const packageImporter = {
-  kind: 'shared' as const,
-  readDraft(): never {
-    throw new Error('Not implemented');
+import type { Importer } from '@/plugins/importers/Importer';
+import { foldName } from '@/systems/dictionary/EntryRows';
+import { type ParsedManifest, readManifest } from '@/systems/export/ManifestReader';
+import { InvalidPackageError } from '@/systems/export/PackageErrors';
+import { MAX_PICTURE_SIZE_BYTES } from '@/systems/export/PackageFormat';
+import { mapInSlices } from '@/systems/export/Slices';
+import { isJpeg } from '@/systems/images/JpegSegments';
+import type { DraftMarker, DraftPicture, DraftPlant } from '@/systems/import/ImportDraft';
+import { readFileBytes } from '@/systems/storage/FileBytes';
+import { assertWithinLimit } from '@/systems/zip/ZipErrors';
+import type { ZipEntry } from '@/systems/zip/ZipFormat';
+import { MAX_ARCHIVE_SIZE_BYTES } from '@/systems/zip/ZipLimits';
+import { openZipReader, type ZipReader } from '@/systems/zip/ZipReader';
+import type { FileSystem } from '@/types/services/FileSystem';
+
+const JPEG_SIGNATURE_RANGE = { position: 0, length: 3 };
+const NO_LOCATION = { lat: null, lon: null, accuracyM: null };
+
+function assertDistinct(fieldName: string, values: unknown[]) {
+  if (new Set(values).size < values.length) {
+    throw new InvalidPackageError(`The values of ${fieldName} must be distinct`);
+  }
+}
+
+/** Returns a function that resolves a reference to its index in `keys`. */
+function createIndexLookup(fieldName: string, keys: string[]): (key: string) => number {
+  assertDistinct(fieldName, keys);
+  const indexes = new Map(keys.map((key, index) => [key, index]));
+  return (key) => {
+    const index = indexes.get(key);
+    if (index === undefined) {
+      throw new InvalidPackageError(`No ${fieldName} matches ${key}`);
+    }
+    return index;
+  };
+}
+
+function getPictureEntry(zip: ZipReader, file: string): ZipEntry {
+  const entry = zip.findEntry(file);
+  if (!entry) {
+    throw new InvalidPackageError(`The archive has no entry ${file}`);
+  }
+  return entry;
+}
+
+/** Declared sizes suffice, because extraction rejects an entry of any other size. */
+function assertPictureSizes(zip: ZipReader, pictures: ParsedManifest['pictures']) {
+  let totalSizeBytes = 0;
+  for (const { file } of pictures) {
+    const { sizeBytes } = getPictureEntry(zip, file);
+    assertWithinLimit(`The size of ${file}`, sizeBytes, MAX_PICTURE_SIZE_BYTES);
+    totalSizeBytes += sizeBytes;
+  }
+  assertWithinLimit('The size of all pictures', totalSizeBytes, MAX_ARCHIVE_SIZE_BYTES);
+}
+
+async function extractPicture(files: FileSystem, zip: ZipReader, file: string, path: string) {
+  await zip.extractEntry(getPictureEntry(zip, file), path, MAX_PICTURE_SIZE_BYTES);
+  if (!isJpeg(await readFileBytes(files, path, JPEG_SIGNATURE_RANGE))) {
+    throw new InvalidPackageError(`Entry ${file} must be a JPEG`);
+  }
+}
+
+/** Returns the functions that turn the manifest's records, which refer by name, into a draft's. */
+function createRecordConverters(files: FileSystem, zip: ZipReader, manifest: ParsedManifest) {
+  const normalizedNames = manifest.entries.map((entry) => foldName(entry.scientificName));
+  const pictureFiles = manifest.pictures.map((picture) => picture.file);
+  const getEntryIndex = createIndexLookup('entries.scientificName', normalizedNames);
+  const getPictureIndex = createIndexLookup('pictures.file', pictureFiles);
+
+  function findEntryIndex(scientificName: string | null) {
+    return scientificName === null ? null : getEntryIndex(foldName(scientificName));
+  }
+
+  function convertPlant({ scientificName, notes }: ParsedManifest['plants'][number]): DraftPlant {
+    return { entryIndex: getEntryIndex(foldName(scientificName)), notes };
+  }
+
+  function convertMarker(marker: ParsedManifest['markers'][number]): DraftMarker {
+    const { scientificName, pictureFile, ...fields } = marker;
+    return {
+      ...fields,
+      visibility: 'public',
+      entryIndex: findEntryIndex(scientificName),
+      pictureIndex: pictureFile === null ? null : getPictureIndex(pictureFile),
+    };
+  }
+
+  function convertPicture(picture: ParsedManifest['pictures'][number]): DraftPicture {
+    const noon = { takenAt: Date.parse(`${picture.takenDay}T12:00:00Z`), utcOffsetMinutes: 0 };
+    return {
+      ...(picture.time ?? noon),
+      ...(picture.location ?? NO_LOCATION),
+      width: picture.width,
+      height: picture.height,
+      caption: picture.caption,
+      origin: 'imported',
+      entryIndex: findEntryIndex(picture.scientificName),
+      isCover: picture.file === manifest.list.coverPictureFile,
+      writeFile: (path) => extractPicture(files, zip, picture.file, path),
+    };
+  }
+
+  return { convertPlant, convertMarker, convertPicture };
+}
+
+export const packageImporter: Importer = {
+  kind: 'shared',
+
+  async readDraft({ files }, file, { monitor }) {
+    const zip = await openZipReader(files, file.path);
+    const manifest = await readManifest(zip, monitor);
+    assertPictureSizes(zip, manifest.pictures);
+    const converters = createRecordConverters(files, zip, manifest);
+    const plants = await mapInSlices(manifest.plants, converters.convertPlant);
+    const markers = await mapInSlices(manifest.markers, converters.convertMarker);
+    const pictures = await mapInSlices(manifest.pictures, converters.convertPicture);
+    const plantEntryIndexes = plants.map((plant) => plant.entryIndex);
+    assertDistinct('plants.scientificName', plantEntryIndexes);
+    const { name, place, description } = manifest.list;
+    return {
+      list: { name, place, description },
+      entries: manifest.entries,
+      plants,
+      markers,
+      pictures,
+      rowsOk: plants.length + markers.length + pictures.length,
+      errors: [],
+    };
   },
 };

@@ -1,11 +1,7 @@
-// TODO: implement.
-import { NavigationBar } from '@/components/NavigationBar';
-import { Screen } from '@/components/Screen';
+import { ImportSteps } from '@/features/import/ImportSteps';
+import type { ScreenProps } from '@/types/Routes';
 
-export function ImportReviewScreen() {
-  return (
-    <Screen>
-      <NavigationBar title="ImportReview" />
-    </Screen>
-  );
+export function ImportReviewScreen({ route }: ScreenProps<'ImportReview'>) {
+  // Choosing another file changes the parameters, and must not keep the previous file's choices.
+  return <ImportSteps key={route.params.file.path} {...route.params} />;
 }

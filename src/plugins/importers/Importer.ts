@@ -1,12 +1,11 @@
 import type { DraftMarker, ImportDraft } from '@/systems/import/ImportDraft';
-import type { TaskMonitor } from '@/systems/tasks/Tasks';
+import type { TableOptions } from '@/systems/import/table/TableDraft';
 import type { ImportJob } from '@/types/Models';
 import type { Services } from '@/types/Services';
 import type { PickedFile } from '@/types/services/DocumentPicker';
 
-export interface ReadOptions {
-  monitor: TaskMonitor;
-}
+/** An importer of a format without rows uses only `monitor`. */
+export type ReadOptions = TableOptions;
 
 /** A switch in Import Review that changes the draft's markers. It starts off. */
 export interface MarkerOption {

@@ -1,0 +1,32 @@
+import Sprout from 'lucide-react-native/icons/sprout';
+import { Text, View } from 'react-native';
+import { Badge } from '@/components/Badge';
+import { IconTile } from '@/components/IconTile';
+import type { PlantPreview } from '@/systems/import/DraftPreview';
+import { formatExcerpt } from '@/systems/import/table/CellExcerpts';
+import { joinDetails } from '@/utils/formatText';
+
+export function PlantPreviewRow({ plant }: { plant: PlantPreview }) {
+  const { entry, notes, isNew } = plant;
+  const detail = joinDetails(
+    entry.commonNames.join(', '),
+    entry.family,
+    notes && formatExcerpt(notes)
+  );
+  return (
+    <View accessible className="flex-row items-center gap-3 px-4 py-1.5">
+      <IconTile icon={Sprout} tone="neutral" />
+      <View className="flex-1">
+        <Text numberOfLines={3} className="text-base font-medium italic leading-5 text-content">
+          {entry.scientificName}
+        </Text>
+        {detail !== '' && (
+          <Text numberOfLines={2} className="text-sm text-content-muted">
+            {detail}
+          </Text>
+        )}
+      </View>
+      <Badge label={isNew ? 'New' : 'Known'} tone={isNew ? 'success' : 'neutral'} />
+    </View>
+  );
+}

@@ -1,0 +1,106 @@
+import type { Importer } from '@/plugins/importers/Importer';
+import { InvalidRowError } from '@/systems/import/ImportErrors';
+import { normalizeScientificName } from '@/systems/import/ScientificNames';
+import type { CellReader } from '@/systems/import/table/CellReader';
+import {
+  createLocation,
+  parseDecimal,
+  parseLatitude,
+  parseLongitude,
+} from '@/systems/import/table/CoordinateCells';
+import { parseRecordDate } from '@/systems/import/table/DateCells';
+import type { Sighting } from '@/systems/import/table/DraftBuilder';
+import { readScientificName } from '@/systems/import/table/NameCells';
+import {
+  parseCommonNames,
+  parseFamily,
+  parseLongText,
+  parseScientificName,
+} from '@/systems/import/table/RowValidation';
+import { readTableDraft } from '@/systems/import/table/TableDraft';
+import type { RowFormat } from '@/systems/import/table/TableRecords';
+import { capitalizeFirstLetter, formatCount } from '@/utils/formatText';
+import { memoizeByText } from '@/utils/memoizeByText';
+
+/** iDigBio's processed table has one cell for both: {"lat": 35.99, "lon": -83.93}. */
+const GEO_POINT_PATTERNS = { lat: /"lat": *([^,}]*)/, lon: /"lon": *([^,}]*)/ };
+
+function getCoordinateText(cells: CellReader, axis: 'lat' | 'lon'): string {
+  if (cells.hasColumn(axis)) {
+    return cells.getText(axis);
+  }
+  return GEO_POINT_PATTERNS[axis].exec(cells.getText('geoPoint'))?.[1] ?? '';
+}
+
+function readSighting(cells: CellReader): Sighting | null {
+  const location = createLocation(
+    parseLatitude(getCoordinateText(cells, 'lat')),
+    parseLongitude(getCoordinateText(cells, 'lon'))
+  );
+  if (!location) {
+    return null;
+  }
+  const accuracyM = parseDecimal(cells.getText('accuracyM'));
+  return {
+    lat: location.lat,
+    lon: location.lon,
+    notes: null,
+    visibility: 'public',
+    accuracyM: accuracyM !== null && accuracyM > 0 ? accuracyM : null,
+    elevationM: parseDecimal(cells.getText('elevationM')),
+    observedAt: parseRecordDate({
+      date: cells.getText('date'),
+      year: cells.getText('year'),
+      month: cells.getText('month'),
+      day: cells.getText('day'),
+    }),
+  };
+}
+
+/** In "Opuntia Camanchica", only the epithet column shows that the second word is no author. */
+function readNameWithLowerCaseEpithet(cells: CellReader): string {
+  const name = readScientificName(cells);
+  const epithet = cells.getText('specificEpithet').toLowerCase();
+  return name.includes(epithet)
+    ? name
+    : name.replace(` ${capitalizeFirstLetter(epithet)}`, ` ${epithet}`);
+}
+
+/** A download repeats each taxon many times, so its text is validated once for each file. */
+function createRowFormat(): RowFormat {
+  const getName = memoizeByText((name) => parseScientificName(normalizeScientificName(name)));
+  const getFamily = memoizeByText((family) =>
+    parseFamily(capitalizeFirstLetter(family.toLowerCase()))
+  );
+  const getCommonNames = memoizeByText(parseCommonNames);
+  return {
+    missingValue: 'NA',
+    readName: (cells) => getName(readNameWithLowerCaseEpithet(cells)),
+    readDetails(cells) {
+      if (cells.getText('synonymSymbol') !== '') {
+        throw new InvalidRowError('This name is a synonym of another plant in the file.');
+      }
+      return {
+        commonNames: getCommonNames(cells.getText('commonName')),
+        family: getFamily(cells.getText('family')),
+        // iNaturalist's description is about one observation, not about the taxon.
+        description: null,
+        plantNotes: parseLongText(cells.getText('notes')),
+        sighting: readSighting(cells),
+      };
+    },
+  };
+}
+
+/** A download from a herbarium or observation portal. Names lose their authors. */
+export const herbariumImporter: Importer = {
+  kind: 'herbarium',
+  readDraft: (services, file, options) =>
+    readTableDraft(services.files, file, createRowFormat(), options),
+  markerOption: {
+    label: 'Add locations as markers',
+    formatDetail: (markerCount) =>
+      `${formatCount(markerCount, 'row has', 'rows have')} coordinates`,
+    selectMarkers: (markers, isChecked) => (isChecked ? markers : []),
+  },
+};

@@ -1,0 +1,55 @@
+import type { Timestamp } from '@/types/Models';
+
+const MONTH_NAMES = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
+/** No herbarium is older. Portals write an unknown year as 0 or 9999. */
+const MIN_YEAR = 1500;
+const MAX_YEAR = 2999;
+/** A time may follow. A slash after the date starts the end of a range, which does not match. */
+const YEAR_FIRST_PATTERN = /^(\d{4})[-/. ](\d\d?|[A-Za-z]+)[-/. ](\d\d?)(?:[T ][^/]*)?$/;
+const YEAR_LAST_PATTERN = /^(\w+)[-/. ]+(\w+)[-/., ]+(\d{4})(?: [^/]*)?$/;
+
+export interface DateCells {
+  date: string;
+  year: string;
+  month: string;
+  day: string;
+}
+
+function parseMonth(month: string): number {
+  return Number(month) || MONTH_NAMES.indexOf(month.slice(0, 3).toLowerCase()) + 1;
+}
+
+/** Returns local noon, which is the same day in most time zones, or null for no such day. */
+function createTimestamp(year = '', month = '', day = ''): Timestamp | null {
+  const yearNumber = Number(year);
+  const monthIndex = parseMonth(month) - 1;
+  if (!(yearNumber >= MIN_YEAR && yearNumber <= MAX_YEAR)) {
+    return null;
+  }
+  const date = new Date(yearNumber, monthIndex, Number(day), 12);
+  return date.getMonth() === monthIndex && Number(day) <= 31 ? date.getTime() : null;
+}
+
+/** 22/5/2000 and 5/22/2000 each have one reading. 3/9/1995 has two, so it is unknown. */
+function parseYearLastDate(text: string): Timestamp | null {
+  const [, first, second, year] = YEAR_LAST_PATTERN.exec(text) ?? [];
+  const monthFirst = createTimestamp(year, first, second);
+  const dayFirst = createTimestamp(year, second, first);
+  const isAmbiguous = monthFirst !== null && dayFirst !== null && monthFirst !== dayFirst;
+  return isAmbiguous ? null : (monthFirst ?? dayFirst);
+}
+
+/** Returns the record's day, or null when it is missing, partial, a range or ambiguous. */
+export function parseRecordDate(cells: DateCells): Timestamp | null {
+  const timestamp = createTimestamp(cells.year, cells.month, cells.day);
+  if (timestamp !== null || cells.date === '') {
+    return timestamp;
+  }
+  const match = YEAR_FIRST_PATTERN.exec(cells.date);
+  if (!match) {
+    return parseYearLastDate(cells.date);
+  }
+  // GBIF pads a partial date to the first of the month, and leaves the day column blank.
+  const isPadded = cells.year !== '' && cells.day === '' && Number(match[3]) === 1;
+  return isPadded ? null : createTimestamp(match[1], match[2], match[3]);
+}

@@ -1,0 +1,123 @@
+import { getBOMEncoding } from '@exodus/bytes/encoding.js';
+import type { ImportDraft } from '@/systems/import/ImportDraft';
+import {
+  FileRefusedError,
+  UndecodedCellError,
+  UnknownNameColumnError,
+} from '@/systems/import/ImportErrors';
+import { hasNameColumn } from '@/systems/import/table/Columns';
+import { openTableFile } from '@/systems/import/table/TableFile';
+import {
+  detectLayout,
+  listColumnPreviews,
+  type TableLayout,
+} from '@/systems/import/table/TableLayout';
+import { type RowFormat, readTableRecords } from '@/systems/import/table/TableRecords';
+import { parseRows } from '@/systems/import/table/TableRows';
+import { decodeTable, listEncodingPreviews } from '@/systems/import/table/TextDecoding';
+import { MAX_LIST_NAME_LENGTH } from '@/systems/lists/PlantListSchema';
+import type { TaskMonitor } from '@/systems/tasks/Tasks';
+import type { PickedFile } from '@/types/services/DocumentPicker';
+import type { FileSystem } from '@/types/services/FileSystem';
+import { capitalizeFirstLetter, collapseWhitespace } from '@/utils/formatText';
+
+export interface NameColumnChoice {
+  index: number;
+  /** False when the first row is already a plant. */
+  hasHeader: boolean;
+}
+
+/** The user's answers to `UndecodedCellError` and `UnknownNameColumnError`. */
+export interface TableChoices {
+  encoding?: string;
+  shouldSkipUndecodedRows?: boolean;
+  nameColumn?: NameColumnChoice;
+}
+
+export interface TableOptions extends TableChoices {
+  monitor: TaskMonitor;
+}
+
+function getLayout(text: string, nameColumn?: NameColumnChoice): TableLayout {
+  const layout = detectLayout(text);
+  if (!layout) {
+    throw new FileRefusedError('empty');
+  }
+  if (nameColumn?.hasHeader) {
+    const otherColumns = Object.entries(layout.columns).filter(
+      ([, index]) => index !== nameColumn.index
+    );
+    return {
+      ...layout,
+      columns: { ...Object.fromEntries(otherColumns), scientificName: nameColumn.index },
+    };
+  }
+  if (nameColumn) {
+    const header = { ...layout.header, rowNumber: 0 };
+    return { ...layout, header, columns: { scientificName: nameColumn.index } };
+  }
+  if (!hasNameColumn(layout.columns)) {
+    throw new UnknownNameColumnError(listColumnPreviews(text, layout));
+  }
+  return layout;
+}
+
+/** Maps the progress of the first or second pass over the table to its half of the whole. */
+function createPassMonitor(monitor: TaskMonitor, passIndex: 0 | 1): TaskMonitor {
+  return {
+    isCancelled: monitor.isCancelled,
+    reportProgress: ({ completedCount, totalCount }) =>
+      monitor.reportProgress({
+        completedCount: passIndex * totalCount + completedCount,
+        totalCount: 2 * totalCount,
+      }),
+  };
+}
+
+async function parseTable(bytes: Uint8Array, format: RowFormat, options: TableOptions) {
+  const text = decodeTable(bytes, options.encoding);
+  if (text.includes('\0')) {
+    throw new FileRefusedError('notText');
+  }
+  const layout = getLayout(text, options.nameColumn);
+  const rows = await parseRows(text, layout, createPassMonitor(options.monitor, 0));
+  if (rows.length === 0) {
+    throw new FileRefusedError('noRows');
+  }
+  // A byte-order mark settles the encoding, so there is no other one to offer.
+  const shouldSkipUndecodedRows = options.shouldSkipUndecodedRows || getBOMEncoding(bytes) !== null;
+  const monitor = createPassMonitor(options.monitor, 1);
+  try {
+    return await readTableRecords({ layout, rows, shouldSkipUndecodedRows }, format, monitor);
+  } catch (error) {
+    if (error instanceof UndecodedCellError) {
+      const previews = await listEncodingPreviews(bytes, layout, error.cell, monitor);
+      throw new UndecodedCellError(error.cell, previews);
+    }
+    throw error;
+  }
+}
+
+/** Turns "ridge_walk.csv" into "Ridge walk". */
+function suggestListName(fileName: string): string {
+  const words = collapseWhitespace(fileName.replace(/(\.(csv|tsv|tab|txt|zip))+$|_/gi, ' '));
+  return (
+    capitalizeFirstLetter([...words].slice(0, MAX_LIST_NAME_LENGTH).join('')) || 'Imported list'
+  );
+}
+
+/** Reads a bare or zipped table whose rows have `format`. Rejects with one of ImportErrors.ts. */
+export async function readTableDraft(
+  files: FileSystem,
+  file: PickedFile,
+  format: RowFormat,
+  options: TableOptions
+): Promise<ImportDraft> {
+  const tableFile = await openTableFile(files, file.path);
+  const encoding = options.encoding ?? tableFile.declaredEncoding;
+  return {
+    ...(await parseTable(await tableFile.readBytes(), format, { ...options, encoding })),
+    list: { name: suggestListName(file.name), description: null, place: null },
+    pictures: [],
+  };
+}

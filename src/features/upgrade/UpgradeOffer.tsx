@@ -3,7 +3,7 @@ import InfinityIcon from 'lucide-react-native/icons/infinity';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { Text, View } from 'react-native';
 import { IconTile } from '@/components/IconTile';
-import { TITLE_MAX_FONT_SCALE } from '@/components/LargeTitle';
+import { TitleText } from '@/components/TitleText';
 import { FREE_LIST_LIMIT } from '@/systems/purchases/Quota';
 
 const BENEFITS = [
@@ -21,13 +21,7 @@ function describeQuota(createdFreeLists: number): string {
 export function UpgradeOffer({ createdFreeLists }: { createdFreeLists: number }) {
   return (
     <View className="gap-3 px-6 pb-3 pt-1">
-      <Text
-        role="heading"
-        maxFontSizeMultiplier={TITLE_MAX_FONT_SCALE}
-        className="text-3xl font-semibold tracking-tight text-content"
-      >
-        A list for every place
-      </Text>
+      <TitleText>A list for every place</TitleText>
       <Text className="-mt-1 mb-1 text-base text-content-muted">
         {describeQuota(createdFreeLists)} Everything you have made stays yours either way.
       </Text>

@@ -1,9 +1,11 @@
-// Builds the release JavaScript bundle for each phone and compiles it to Hermes bytecode.
+// Runs codegen, then builds each phone's release bundle and compiles it to Hermes bytecode.
 import { execFileSync } from 'node:child_process';
-import { mkdirSync, readFileSync, statSync } from 'node:fs';
-import { relative } from 'node:path';
+import { mkdirSync, readdirSync, readFileSync, rmSync, statSync } from 'node:fs';
+import { basename, relative } from 'node:path';
 
 const OUTPUT_DIRECTORY = 'build/bundle';
+const CODEGEN_DIRECTORY = 'build/codegen';
+const GENERATED_SPEC_NAMES = ['NativeBillingSpec.java', 'FlorulaSpecs-generated.mm'];
 const HERMESC_DIRECTORIES = { darwin: 'osx-bin', linux: 'linux64-bin', win32: 'win64-bin' };
 const HERMESC_PATH = `node_modules/hermes-compiler/hermesc/${HERMESC_DIRECTORIES[process.platform]}/hermesc`;
 const COMPILED_CLASS_PATTERN = /["']bg-surface-raised["']:\s*\{/;
@@ -12,6 +14,18 @@ function runReactNativeCli(...parameters) {
   execFileSync(process.execPath, ['node_modules/react-native/cli.js', ...parameters], {
     stdio: 'inherit',
   });
+}
+
+function runCodegen() {
+  rmSync(CODEGEN_DIRECTORY, { recursive: true, force: true });
+  runReactNativeCli('codegen', '--platform=all', `--outputPath=${CODEGEN_DIRECTORY}`);
+  const fileNames = readdirSync(CODEGEN_DIRECTORY, { recursive: true }).map((path) =>
+    basename(path)
+  );
+  const missingNames = GENERATED_SPEC_NAMES.filter((name) => !fileNames.includes(name));
+  if (missingNames.length > 0) {
+    throw new Error(`${CODEGEN_DIRECTORY} lacks ${missingNames.join(', ')}`);
+  }
 }
 
 function assertNoDevelopmentModules(sourceMapPath) {
@@ -44,6 +58,7 @@ function buildBundle(platform) {
   console.log(`${bytecodePath}: ${(statSync(bytecodePath).size / 1e6).toFixed(1)} MB`);
 }
 
+runCodegen();
 mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
 // Sequential, because loading the Metro configuration empties NativeWind's style files.
 buildBundle('ios');

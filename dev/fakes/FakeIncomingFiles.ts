@@ -1,12 +1,13 @@
-// TODO: implement.
 import type { IncomingFiles } from '@/types/services/IncomingFiles';
+import { receiveHostFile } from './FakeDocumentPicker';
 import type { FakeFileSystem } from './FakeFileSystem';
 import type { FakeHost } from './FakeHost';
 
-export function createFakeIncomingFiles(_host: FakeHost, _files: FakeFileSystem): IncomingFiles {
+export function createFakeIncomingFiles(host: FakeHost, files: FakeFileSystem): IncomingFiles {
   return {
-    subscribeToFiles() {
-      throw new Error('Not implemented');
-    },
+    subscribeToFiles: (listener) =>
+      host.subscribeToOpenedFiles((file) =>
+        listener({ copyToDirectory: (directory) => receiveHostFile(files, file, directory) })
+      ),
   };
 }

@@ -10,6 +10,13 @@ export class NotEnoughSpaceError extends Error {
   }
 }
 
+/** Another app's file could not be copied: its provider is offline, or access has expired. */
+export class UnreadableFileError extends Error {
+  constructor(readError: unknown) {
+    super(`Copying the external file failed: ${readError}`);
+  }
+}
+
 /** True for `NotEnoughSpaceError` and for the disk-full errors of SQLite and Android. */
 export function isNotEnoughSpaceError(error: unknown): boolean {
   return error instanceof NotEnoughSpaceError || DISK_FULL_PATTERN.test(String(error));
@@ -28,5 +35,13 @@ export async function detectFullDisk<Result>(
   } catch (error) {
     const freeSpaceBytes = await files.getFreeSpaceBytes();
     throw freeSpaceBytes < LOW_SPACE_BYTES ? new NotEnoughSpaceError(freeSpaceBytes, error) : error;
+  }
+}
+
+/** Throws `NotEnoughSpaceError` before a write of `requiredBytes` that would fill the disk. */
+export async function assertFreeSpace(files: FileSystem, requiredBytes: number): Promise<void> {
+  const freeSpaceBytes = await files.getFreeSpaceBytes();
+  if (freeSpaceBytes < requiredBytes + LOW_SPACE_BYTES) {
+    throw new NotEnoughSpaceError(freeSpaceBytes, `requiredBytes = ${requiredBytes}`);
   }
 }

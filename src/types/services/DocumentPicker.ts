@@ -8,4 +8,9 @@ export interface PickedFile {
 export interface DocumentPicker {
   /** Copies the chosen CSV or zip file into `directory`. Resolves null when the user cancels. */
   pickDocument(directory: string): Promise<PickedFile | null>;
+  /**
+   * Asks where to save a copy of `path`, under the same name. Unlike the share sheet, it resolves
+   * 'saved' only once the copy is complete, so the caller may then delete `path`.
+   */
+  saveDocument(path: string, mimeType: string): Promise<'saved' | 'cancelled'>;
 }

@@ -1,5 +1,8 @@
 import type { Sqlite3Static } from '@sqlite.org/sqlite-wasm';
 import jpeg from 'jpeg-js';
+import { readPhotoMetadata } from '@/systems/images/ExifReader';
+import { readUnsigned } from '@/systems/images/ImageBytes';
+import { isPng } from '@/systems/images/PngChunks';
 import type { ImageSize } from '@/types/services/ImageEditor';
 import type { FakeHost, HostFile } from './FakeHost';
 import { createWasmDatabaseFile } from './WasmDatabaseFile';
@@ -23,6 +26,16 @@ export function createJpeg({ width, height }: ImageSize, brightness = 128): Uint
   return new Uint8Array(jpeg.encode({ width, height, data }).data);
 }
 
+/** The upright size of a JPEG or PNG. Throws for any other bytes. */
+function readImageSize(bytes: Uint8Array): ImageSize {
+  if (isPng(bytes)) {
+    return { width: readUnsigned(bytes, 16, 4), height: readUnsigned(bytes, 20, 4) };
+  }
+  const { width, height } = jpeg.decode(bytes);
+  const isTransposed = (readPhotoMetadata(bytes).orientation ?? 1) >= 5;
+  return isTransposed ? { width: height, height: width } : { width, height };
+}
+
 export function createNodeHost(sqlite: Sqlite3Static, databaseSnapshot?: Uint8Array): NodeHost {
   const keyValues = new Map<string, string>();
   const host: NodeHost = {
@@ -41,10 +54,7 @@ export function createNodeHost(sqlite: Sqlite3Static, databaseSnapshot?: Uint8Ar
       },
     },
     imageCodec: {
-      async getImageSize(bytes) {
-        const { width, height } = jpeg.decode(bytes);
-        return { width, height };
-      },
+      getImageSize: async (bytes) => readImageSize(bytes),
       encodeJpeg: async (_bytes, size) => createJpeg(size),
     },
     getFileUri: (path) => `file://${path}`,

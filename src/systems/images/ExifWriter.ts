@@ -70,13 +70,13 @@ export function encodeCaptureExif(capture: CaptureDetails, orientation: number |
   ];
   const coordinates = getCoordinates(capture);
   if (coordinates) {
-    const gpsFields = createGpsFields(coordinates, capture.accuracyM);
-    fields.push({ tag: EXIF_TAGS.GPSDirectory, fields: gpsFields });
+    fields.push(createGpsDirectory(coordinates, capture.accuracyM));
   }
   return encodeExifSegment(fields);
 }
 
-function createGpsFields({ lat, lon }: Coordinates, accuracyM: number | null): TiffField[] {
+/** Returns the field that holds a position, for `encodeExifSegment`. */
+export function createGpsDirectory({ lat, lon }: Coordinates, accuracyM: number | null): TiffField {
   const fields = [
     createBytesField(EXIF_TAGS.GPSVersionID, 'BYTE', Uint8Array.of(2, 3, 0, 0)),
     createTextField(EXIF_TAGS.GPSLatitudeRef, lat < 0 ? 'S' : 'N'),
@@ -88,7 +88,7 @@ function createGpsFields({ lat, lon }: Coordinates, accuracyM: number | null): T
     const accuracy: Rational = [Math.round(accuracyM * ACCURACY_DENOMINATOR), ACCURACY_DENOMINATOR];
     fields.push(createRationalField(EXIF_TAGS.GPSHPositioningError, [accuracy]));
   }
-  return fields;
+  return { tag: EXIF_TAGS.GPSDirectory, fields };
 }
 
 /** Returns unsigned degrees, minutes and seconds. Rounding first keeps the seconds below 60. */

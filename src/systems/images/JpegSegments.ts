@@ -21,7 +21,7 @@ export const EXIF_SIGNATURE = 'Exif\0\0';
 const MARKER_PREFIX = 0xff;
 const MARKER_LENGTH = 2;
 /** The marker and the 16-bit length that precede a payload. */
-const SEGMENT_HEADER_LENGTH = 4;
+export const SEGMENT_HEADER_LENGTH = 4;
 
 export const START_OF_IMAGE = Uint8Array.of(MARKER_PREFIX, JPEG_MARKERS.SOI);
 export const END_OF_IMAGE = Uint8Array.of(MARKER_PREFIX, JPEG_MARKERS.EOI);

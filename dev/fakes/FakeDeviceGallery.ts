@@ -1,5 +1,3 @@
-// TODO: implement.
-
 import type { Observable } from '@legendapp/state';
 import type { DeviceGallery } from '@/types/services/DeviceGallery';
 import type { DeviceState } from './DeviceState';
@@ -7,13 +5,21 @@ import type { FakeFileSystem } from './FakeFileSystem';
 import type { FakeHost } from './FakeHost';
 
 export function createFakeDeviceGallery(
-  _host: FakeHost,
-  _files: FakeFileSystem,
-  _device$: Observable<DeviceState>
+  host: FakeHost,
+  files: FakeFileSystem,
+  device$: Observable<DeviceState>
 ): DeviceGallery {
   return {
-    savePhoto() {
-      throw new Error('Not implemented');
+    async savePhoto(path) {
+      if (device$.gallery.peek() === 'denied') {
+        return 'denied';
+      }
+      if (device$.disk.peek() === 'full') {
+        throw new Error(`E_UNABLE_TO_SAVE: could not save ${path}`);
+      }
+      const name = path.slice(path.lastIndexOf('/') + 1);
+      host.saveToGallery({ name, bytes: files.readBytes(path) });
+      return 'saved';
     },
   };
 }

@@ -1,7 +1,7 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Images from 'lucide-react-native/icons/images';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import Sprout from 'lucide-react-native/icons/sprout';
+import NotebookText from 'lucide-react-native/icons/notebook-text';
 import { Text, View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { MenuGroup } from '@/components/menus/MenuGroup';
@@ -11,7 +11,7 @@ import { formatNumber } from '@/utils/formatText';
 /** What a backup holds. */
 export function LibraryCountRows({ counts }: { counts: LibraryCounts }) {
   const rows = [
-    { icon: Sprout, label: 'Lists', count: counts.listCount },
+    { icon: NotebookText, label: 'Lists', count: counts.listCount },
     { icon: Images, label: 'Pictures', count: counts.pictureCount },
     { icon: MapPin, label: 'Markers', count: counts.markerCount },
     { icon: BookOpen, label: 'Dictionary entries', count: counts.entryCount },

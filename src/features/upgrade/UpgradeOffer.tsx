@@ -23,7 +23,7 @@ export function UpgradeOffer({ createdFreeLists }: { createdFreeLists: number })
     <View className="gap-3 px-6 pb-3 pt-1">
       <TitleText>A list for every place</TitleText>
       <Text className="-mt-1 mb-1 text-base text-content-muted">
-        {describeQuota(createdFreeLists)} Everything you have made stays yours either way.
+        {describeQuota(createdFreeLists)} What you have made stays yours either way.
       </Text>
       {BENEFITS.map(({ icon, label }) => (
         <View key={label} className="flex-row items-center gap-3">

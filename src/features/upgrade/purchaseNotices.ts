@@ -21,13 +21,13 @@ export const PURCHASE_NOTICES = {
     tone: 'warning',
     icon: Hourglass,
     title: 'The store is taking a while',
-    detail: 'You can leave this screen. Florula unlocks as soon as the store confirms.',
+    detail: 'It is safe to leave this screen.',
   },
   pending: {
     tone: 'warning',
     icon: Hourglass,
     title: 'Awaiting approval',
-    detail: 'Florula unlocks by itself once the purchase is approved or paid.',
+    detail: 'Florula unlocks once it is approved or paid.',
   },
   cancelled: {
     tone: 'warning',
@@ -39,7 +39,7 @@ export const PURCHASE_NOTICES = {
     tone: 'warning',
     icon: Info,
     title: 'Nothing to restore',
-    detail: 'Check that this phone uses the store account that made the purchase.',
+    detail: 'Use the store account that you paid with.',
   },
   offline: {
     tone: 'warning',
@@ -51,6 +51,6 @@ export const PURCHASE_NOTICES = {
     tone: 'danger',
     icon: Store,
     title: 'Store unavailable',
-    detail: 'Check that you are signed in to the store and that purchases are allowed.',
+    detail: 'Check that you are signed in to the store.',
   },
 } satisfies Record<PurchaseNoticeKind, BannerContent>;

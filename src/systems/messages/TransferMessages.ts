@@ -13,7 +13,7 @@ export interface TransferWording<Item> {
 }
 
 export const FAILURE_REASON_TEXTS: Record<FailureReason, string> = {
-  undecodable: 'Damaged, or not a picture this phone can open',
+  undecodable: 'Damaged, or in an unknown format',
   tooLarge: `Larger than ${formatByteSize(MAX_PHOTO_SIZE_BYTES)}`,
   missing: 'Its file is no longer on this phone',
   unexpected: 'Could not be copied. Please try it again.',

@@ -7,7 +7,7 @@ import {
   type TransferResult,
 } from '@/systems/pictures/PictureTransfer';
 import type { SystemContext } from '@/systems/SystemContext';
-import { runWithTemporaryDirectory } from '@/systems/storage/TemporaryDirectories';
+import { runWithTemporaryDirectory } from '@/systems/storage/TemporaryFiles';
 import { NULL_TASK_MONITOR, type TaskMonitor } from '@/systems/tasks/Tasks';
 import type { Picture } from '@/types/Models';
 import type { Services } from '@/types/Services';

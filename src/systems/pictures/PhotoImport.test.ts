@@ -36,6 +36,12 @@ async function importFile(context, bytes, options) {
   return { ...picture, bytes: context.services.files.readBytes(`/documents/${picture.filePath}`) };
 }
 
+async function relaunchSystems(context) {
+  const relaunchedContext = await launchSystems(context);
+  await startFileDeletionWorker(relaunchedContext);
+  return relaunchedContext;
+}
+
 async function countStoredData(context) {
   return {
     rowCount: (await listPictures(context)).length,
@@ -207,8 +213,42 @@ test.each([
     importFiles(context, [PLAIN_JPEG, bytes, PLAIN_JPEG]);
   });
 
-  const relaunchedContext = await launchSystems(context);
-  await startFileDeletionWorker(relaunchedContext);
+  await expectCompletePictures(await relaunchSystems(context), 1);
+});
 
-  await expectCompletePictures(relaunchedContext, 1);
+/** Imports one PNG, rejecting the file operation or transaction at `failingIndex`. */
+async function importWithFailingStep(context, failingIndex) {
+  let stepCount = 0;
+  function wrapSteps(target, names) {
+    const steps = names.map((name) => [
+      name,
+      (...parameters) =>
+        stepCount++ === failingIndex
+          ? Promise.reject(new Error('EIO'))
+          : target[name](...parameters),
+    ]);
+    return { ...target, ...Object.fromEntries(steps) };
+  }
+  const { database, services } = context;
+  const fileStepNames = ['hasPath', 'getFileStats', 'readBase64', 'moveFile', 'deletePath'];
+  const failingContext = {
+    ...context,
+    database: wrapSteps(database, ['runTransaction']),
+    services: { ...services, files: wrapSteps(services.files, fileStepNames) },
+  };
+  const { transferredCount } = await importFiles(failingContext, [createExifPng(TAGS)]);
+  takeLoggedErrors();
+  return { stepCount, transferredCount };
+}
+
+test('whichever step fails, the next launch finds exactly the reported pictures', async () => {
+  const { stepCount } = await importWithFailingStep(await createTestContext(), -1);
+  expect(stepCount).toBeGreaterThan(10);
+
+  for (let failingIndex = 0; failingIndex < stepCount; failingIndex += 1) {
+    const context = await createTestContext();
+    const { transferredCount } = await importWithFailingStep(context, failingIndex);
+
+    await expectCompletePictures(await relaunchSystems(context), transferredCount);
+  }
 });

@@ -13,7 +13,7 @@ import {
 } from '@/systems/pictures/PictureTransfer';
 import type { SystemContext } from '@/systems/SystemContext';
 import { detectFullDisk } from '@/systems/storage/StorageErrors';
-import { runWithTemporaryDirectory } from '@/systems/storage/TemporaryDirectories';
+import { runWithTemporaryDirectory } from '@/systems/storage/TemporaryFiles';
 import type { TaskMonitor } from '@/systems/tasks/Tasks';
 import type { Picture } from '@/types/Models';
 import type { Services } from '@/types/Services';

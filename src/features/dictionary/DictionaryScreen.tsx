@@ -1,34 +1,65 @@
-import BookOpen from 'lucide-react-native/icons/book-open';
-import { Text, View } from 'react-native';
-import { EmptyState } from '@/components/EmptyState';
+import { useObservable, useValue } from '@legendapp/state/react';
+import { useNavigation } from '@react-navigation/native';
+import Plus from 'lucide-react-native/icons/plus';
+import { KeyboardAvoidingView, View } from 'react-native';
+import { Chip } from '@/components/Chip';
+import { IconButton } from '@/components/IconButton';
 import { LargeTitle } from '@/components/LargeTitle';
 import { Screen } from '@/components/Screen';
-import { VirtualList } from '@/components/VirtualList';
-import { usePagedQuery } from '@/hooks/usePagedQuery';
-import { getEntryPage } from '@/systems/dictionary/DictionarySearch';
+import { SearchField } from '@/components/SearchField';
+import { DictionaryList } from '@/features/dictionary/DictionaryList';
+import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+import { useIsCompact } from '@/hooks/useIsCompact';
+import { getEntryCount } from '@/systems/dictionary/DictionarySearch';
+import { formatCount } from '@/utils/formatText';
+import { getCurrentMonth } from '@/utils/months';
 
 export function DictionaryScreen() {
-  const { rows, loadNextPage } = usePagedQuery(getEntryPage, { searchText: '' });
-  const emptyState = (
-    <EmptyState icon={BookOpen} title="No plants yet" detail="Each plant you name is kept here." />
-  );
+  const navigation = useNavigation();
+  const isCompact = useIsCompact();
+  const entryCount = useDatabaseQuery(getEntryCount);
+  const filter$ = useObservable({ searchText: '', isBloomingOnly: false });
+  const searchText = useValue(filter$.searchText);
+  const isBloomingOnly = useValue(filter$.isBloomingOnly);
+
   return (
     <Screen>
-      <LargeTitle title="Dictionary" subtitle="Every plant you have named" />
-      <VirtualList
-        rows={rows}
-        keyExtractor={(plant) => plant.id}
-        renderRow={(plant) => (
-          <View className="px-4 py-2">
-            <Text className="text-base font-medium italic text-content">
-              {plant.scientificName}
-            </Text>
-            <Text className="text-sm text-content-muted">{plant.commonNames.join(', ')}</Text>
-          </View>
-        )}
-        onEndReached={loadNextPage}
-        emptyState={emptyState}
-      />
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+        <LargeTitle
+          title="Dictionary"
+          subtitle={entryCount === undefined ? undefined : formatCount(entryCount, 'plant')}
+          actions={
+            <IconButton
+              icon={Plus}
+              label="New entry"
+              onPress={() => navigation.navigate('EntryEditor', {})}
+            />
+          }
+        />
+        <SearchField
+          label="Search the dictionary"
+          placeholder={isCompact ? 'Name or family' : 'Scientific name, common name or family'}
+          value={searchText}
+          onChangeText={(text) => filter$.searchText.set(text)}
+          className="mx-4"
+        />
+        <View role="radiogroup" aria-label="Show" className="flex-row gap-2 px-4 pt-1">
+          <Chip
+            label="All"
+            isSelected={!isBloomingOnly}
+            onPress={() => filter$.isBloomingOnly.set(false)}
+          />
+          <Chip
+            label="In bloom now"
+            isSelected={isBloomingOnly}
+            onPress={() => filter$.isBloomingOnly.set(true)}
+          />
+        </View>
+        <DictionaryList
+          filter={{ searchText, bloomMonth: isBloomingOnly ? getCurrentMonth() : undefined }}
+          onShowAll={() => filter$.isBloomingOnly.set(false)}
+        />
+      </KeyboardAvoidingView>
     </Screen>
   );
 }

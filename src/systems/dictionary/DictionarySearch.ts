@@ -1,49 +1,80 @@
 import type { SqlReader } from '@/systems/database/Database';
-import type { Page } from '@/systems/database/Statements';
+import { type Page, selectRow } from '@/systems/database/Statements';
+import {
+  buildSearchOrder,
+  type NameSearch,
+  type SearchResult,
+  searchNames,
+} from '@/systems/dictionary/NameSearch';
 import { type PlantSummary, selectPlantSummaries } from '@/systems/dictionary/PlantSummaries';
-import { getQueryWords } from '@/systems/dictionary/SearchWords';
-import type { SqlParameter } from '@/types/services/SqlDriver';
 
-export interface EntryFilter {
+export interface EntrySummary extends PlantSummary {
+  /** The scope's `listId` when that list has the plant, else null. */
+  listId: string | null;
+}
+
+interface EntryScope {
+  /** Keeps the entries that bloom in this month, in [1, 12]. */
+  bloomMonth?: number;
+  listId?: string;
+  /** Leaves out the plants of `listId`. */
+  areListPlantsExcluded?: boolean;
+}
+
+export interface EntryFilter extends EntryScope {
   searchText: string;
-  /** Leaves out the plants of this list. */
-  excludedListId?: string;
 }
 
-/**
- * Builds a condition on `dictionaryEntries AS entry` that requires each word of `searchText` as a
- * word prefix. Words are quoted, so FTS5 operators in the text have no effect.
- */
-export function buildSearchCondition(searchText: string): {
-  sql: string;
-  parameters: SqlParameter[];
-} {
-  const words = getQueryWords(searchText);
-  if (words.length === 0) {
-    return { sql: 'TRUE', parameters: [] };
-  }
-  return {
-    sql: 'entry.searchId IN (SELECT rowid FROM dictionaryEntriesSearch(?))',
-    parameters: [words.map((word) => `"${word}"*`).join(' ')],
-  };
+const LIST_ID_QUERY = '(SELECT listId FROM listPlants WHERE entryId = entry.id AND listId = ?)';
+
+/** Returns the number of entries in the dictionary. */
+export async function getEntryCount(reader: SqlReader): Promise<number> {
+  const sql = 'SELECT entryCount FROM dictionaryCounts';
+  const { entryCount } = await selectRow<{ entryCount: number }>(reader, sql);
+  return entryCount;
 }
 
-/** Returns one page of the matching entries, by scientific name. */
+/** Returns one page of the matching entries, by relevance and then by scientific name. */
 export function getEntryPage(
   reader: SqlReader,
   page: Page,
   filter: EntryFilter
-): Promise<PlantSummary[]> {
-  const search = buildSearchCondition(filter.searchText);
+): Promise<(EntrySummary & SearchResult)[]> {
+  return searchNames(reader, page, filter.searchText, (search, searchPage) =>
+    selectEntrySummaries(reader, searchPage, search, filter)
+  );
+}
+
+/** Returns one page of the entries that `search` selects within `scope`. */
+export function selectEntrySummaries(
+  reader: SqlReader,
+  page: Page,
+  search: NameSearch,
+  scope: EntryScope
+): Promise<EntrySummary[]> {
+  const listId = scope.listId ?? null;
+  const conditions = ['TRUE'];
+  const parameters = [...search.parameters];
+  if (scope.areListPlantsExcluded && listId !== null) {
+    conditions.push(`NOT EXISTS ${LIST_ID_QUERY}`);
+    parameters.push(listId);
+  }
+  if (scope.bloomMonth !== undefined) {
+    conditions.push('EXISTS (SELECT 1 FROM json_each(entry.bloomMonths) WHERE value = ?)');
+    parameters.push(scope.bloomMonth);
+  }
+  const orderSql = buildSearchOrder(search, 'entry.normalizedName');
+  // The page is cut first, so the subqueries run for its rows only.
   return selectPlantSummaries(
     reader,
-    `SELECT entry.id, entry.scientificName, entry.commonNames, entry.family,
+    `WITH entryPage AS (
+       SELECT * FROM (${search.sql}) AS entry WHERE ${conditions.join(' AND ')}
+       ORDER BY ${orderSql} LIMIT ? OFFSET ?
+     )
+     SELECT id, scientificName, commonNames, family, ${LIST_ID_QUERY} AS listId,
        (SELECT filePath FROM pictures WHERE entryId = entry.id
         ORDER BY takenDay DESC, takenAt DESC LIMIT 1) AS pictureFilePath
-     FROM dictionaryEntries AS entry
-     WHERE ${search.sql}
-       AND NOT EXISTS (SELECT 1 FROM listPlants WHERE entryId = entry.id AND listId = ?)
-     ORDER BY entry.normalizedName LIMIT ? OFFSET ?`,
-    [...search.parameters, filter.excludedListId ?? null, page.limit, page.offset]
+     FROM entryPage AS entry ORDER BY ${orderSql}`,
+    [...parameters, page.limit, page.offset, listId]
   );
 }

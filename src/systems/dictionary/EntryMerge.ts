@@ -39,7 +39,7 @@ export async function mergeImportedEntries(
     const id = knownEntry?.id ?? transaction.generateId();
     entryIds.set(normalizedName, id);
     if (!knownEntry) {
-      newEntries.push({ ...fields, id, normalizedName, source, updatedAt });
+      newEntries.push(Object.assign(fields, { id, normalizedName, source, updatedAt }));
       continue;
     }
     const mergedEntry = mergeEntryFields(knownEntry, fields);
@@ -58,7 +58,7 @@ function mergeFieldGroup<Fields extends DictionaryEntryFields>(
   first: Fields,
   repeats: DictionaryEntryFields[]
 ): Fields {
-  const merged = { ...first };
+  const merged = Object.assign({}, first);
   merged.commonNames = first.commonNames.concat(repeats.flatMap((fields) => fields.commonNames));
   for (const fields of repeats) {
     merged.family ??= fields.family;

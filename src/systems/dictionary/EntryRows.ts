@@ -77,9 +77,9 @@ export async function updateEntries(
 
 function serializeEntry(entry: DictionaryEntry): EntryRow & { indexedWords: string } {
   return {
+    indexedWords: buildIndexedWords(entry),
     ...entry,
     commonNames: JSON.stringify(entry.commonNames),
     bloomMonths: JSON.stringify(entry.bloomMonths),
-    indexedWords: buildIndexedWords(entry),
   };
 }

@@ -1,6 +1,11 @@
 import type { Database, Transaction } from '@/systems/database/Database';
 import { insertRows } from '@/systems/database/Statements';
-import type { ListPlant } from '@/types/Models';
+import { getListPlantDetails } from '@/systems/lists/ListPlantQueries';
+import { type ListPlantInput, listPlantSchema } from '@/systems/lists/ListPlantSchema';
+import { getUnassignedListId } from '@/systems/lists/PlantListQueries';
+import type { ListPlant, Timestamp } from '@/types/Models';
+
+type ListPlantKey = Pick<ListPlant, 'listId' | 'entryId'>;
 
 export const LIST_PLANT_COLUMNS = [
   'id',
@@ -34,8 +39,62 @@ export async function upsertListPlant(
 }
 
 /** Adds the plant to the list as not yet seen. A plant that is already there is unchanged. */
-export function addListPlant(database: Database, listId: string, entryId: string): Promise<void> {
-  return database.runTransaction((transaction) =>
-    upsertListPlant(transaction, { listId, entryId, firstObservedAt: null })
+export function addListPlant(
+  database: Database,
+  listId: string,
+  entryId: string
+): Promise<'added' | 'duplicate'> {
+  return database.runTransaction(async (transaction) => {
+    if (await getListPlantDetails(transaction, listId, entryId)) {
+      return 'duplicate';
+    }
+    await upsertListPlant(transaction, { listId, entryId, firstObservedAt: null });
+    return 'added';
+  });
+}
+
+/** Marks the plant as seen at `firstObservedAt`, or as not yet seen when that is null. */
+export async function setFirstObservedAt(
+  database: Database,
+  { listId, entryId }: ListPlantKey,
+  firstObservedAt: Timestamp | null
+): Promise<void> {
+  await database.runTransaction((transaction) =>
+    transaction.executeStatement(
+      'UPDATE listPlants SET firstObservedAt = ? WHERE listId = ? AND entryId = ?',
+      [firstObservedAt, listId, entryId]
+    )
   );
+}
+
+/** Replaces the notes that the plant has in this list. */
+export async function updateListPlantNotes(
+  database: Database,
+  { listId, entryId }: ListPlantKey,
+  input: ListPlantInput
+): Promise<void> {
+  const { notes } = listPlantSchema.parse(input);
+  await database.runTransaction((transaction) =>
+    transaction.executeStatement(
+      'UPDATE listPlants SET notes = ? WHERE listId = ? AND entryId = ?',
+      [notes, listId, entryId]
+    )
+  );
+}
+
+/** Removes the plant. Its pictures move to Unassigned with their label; its markers stay. */
+export function removeListPlant(
+  database: Database,
+  { listId, entryId }: ListPlantKey
+): Promise<void> {
+  return database.runTransaction(async (transaction) => {
+    await transaction.executeStatement('DELETE FROM listPlants WHERE listId = ? AND entryId = ?', [
+      listId,
+      entryId,
+    ]);
+    await transaction.executeStatement(
+      'UPDATE pictures SET listId = ? WHERE listId = ? AND entryId = ?',
+      [await getUnassignedListId(transaction), listId, entryId]
+    );
+  });
 }

@@ -2,21 +2,23 @@ import { useObservable, useValue } from '@legendapp/state/react';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { Text, View } from 'react-native';
+import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
 import { PlantRow } from '@/components/PlantRow';
 import { SearchField } from '@/components/SearchField';
-import { SectionLabel } from '@/components/SectionLabel';
 import { Thumbnail } from '@/components/Thumbnail';
 import { VirtualList } from '@/components/VirtualList';
 import { usePlantChoiceRows } from '@/features/dictionary/choice/usePlantChoiceRows';
+import { PlantLookupButton } from '@/features/dictionary/links/PlantLookupButton';
+import { formatNewPlantName } from '@/features/dictionary/search/formatNewPlantName';
+import { useScrollReset } from '@/features/dictionary/search/useScrollReset';
 import { useAction } from '@/hooks/useAction';
 import { useDatabase } from '@/hooks/useRuntime';
 import { findOrCreateEntry } from '@/systems/dictionary/DictionaryEntries';
 import { foldName } from '@/systems/dictionary/EntryRows';
 import type { DictionaryEntry } from '@/types/Models';
-import { capitalizeFirstLetter, collapseWhitespace } from '@/utils/formatText';
 
 export type ChosenPlant = Pick<DictionaryEntry, 'id' | 'scientificName'>;
 
@@ -25,9 +27,10 @@ export interface PlantChoiceOptions {
   subtitle?: ReactNode;
   /** The picture that is being labelled. */
   pictureFilePath?: string;
-  /** This list's plants are offered first, unless `areListPlantsHidden`. */
+  /** This list's plants are offered first, unless `isAddingToList`. */
   listId?: string;
-  areListPlantsHidden?: boolean;
+  /** Marks the plants that the list already has. */
+  isAddingToList?: boolean;
   dismissLabel?: string;
 }
 
@@ -40,29 +43,29 @@ export function PlantChoiceSheet({
   subtitle,
   pictureFilePath,
   listId,
-  areListPlantsHidden = false,
+  isAddingToList = false,
   dismissLabel = 'Cancel',
   onClose,
 }: PlantChoiceSheetProps) {
   const database = useDatabase();
   const searchText$ = useObservable('');
   const searchText = useValue(searchText$);
-  const { rows, loadNextPage } = usePlantChoiceRows(searchText, listId, areListPlantsHidden);
+  const { rows, loadNextPage } = usePlantChoiceRows(searchText, listId, isAddingToList);
+  const listRef = useScrollReset(searchText);
 
-  const newName = capitalizeFirstLetter(collapseWhitespace(searchText));
-  const isNameListed = rows?.some(
-    (row) => foldName(row.plant.scientificName) === foldName(newName)
-  );
-  const createPlant = useAction(async () => {
-    onClose(await findOrCreateEntry(database, { scientificName: newName }));
+  const createPlant = useAction(async (scientificName: string) => {
+    onClose(await findOrCreateEntry(database, { scientificName }));
   });
 
-  const newPlantRow = (
+  const newName = formatNewPlantName(searchText);
+  const normalizedName = foldName(searchText);
+  const isNameListed = rows?.some((plant) => foldName(plant.scientificName) === normalizedName);
+  const newPlantRow = newName !== undefined && !isNameListed && (
     <ListRow
       title={`Add “${newName}” as a new plant`}
       titleClassName="font-semibold text-accent"
       leading={<IconTile icon={Plus} className="h-12 w-12 rounded-lg" />}
-      onPress={createPlant}
+      onPress={() => createPlant(newName)}
     />
   );
   const emptyHint = (
@@ -93,20 +96,24 @@ export function PlantChoiceSheet({
         className="mx-4 mb-1"
       />
       <VirtualList
+        ref={listRef}
         rows={rows}
-        keyExtractor={(row) => row.plant.id}
-        renderRow={(row) => (
-          <>
-            {row.sectionLabel && (
-              <SectionLabel label={row.sectionLabel} className="px-4 pb-1 pt-3" />
-            )}
-            <PlantRow plant={row.plant} onPress={() => onClose(row.plant)} />
-          </>
+        keyExtractor={(plant) => plant.id}
+        renderRow={(plant) => (
+          <PlantRow
+            plant={plant}
+            sectionLabel={plant.sectionLabel}
+            trailing={
+              isAddingToList && plant.listId !== null && <Badge label="In list" tone="success" />
+            }
+            accessory={<PlantLookupButton scientificName={plant.scientificName} />}
+            onPress={() => onClose(plant)}
+          />
         )}
         estimatedItemSize={60}
         onEndReached={loadNextPage}
-        emptyState={newName === '' ? emptyHint : null}
-        footer={newName !== '' && !isNameListed ? newPlantRow : null}
+        emptyState={newName === undefined && emptyHint}
+        footer={newPlantRow}
       />
     </View>
   );

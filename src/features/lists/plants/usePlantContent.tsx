@@ -1,61 +1,69 @@
 import { useObservable, useValue } from '@legendapp/state/react';
 import Plus from 'lucide-react-native/icons/plus';
-import SearchX from 'lucide-react-native/icons/search-x';
-import Sprout from 'lucide-react-native/icons/sprout';
-import { EmptyState } from '@/components/EmptyState';
+import { NoMatchState } from '@/features/dictionary/search/NoMatchState';
+import { type SectionRow, useSectionRows } from '@/features/dictionary/search/useSectionRows';
 import type { ListDetailContent } from '@/features/lists/detail/ListDetailContent';
 import { ListPlantRow } from '@/features/lists/plants/ListPlantRow';
 import { PlantControls } from '@/features/lists/plants/PlantControls';
+import { PlantEmptyState } from '@/features/lists/plants/PlantEmptyState';
 import { PlantSearchBar } from '@/features/lists/plants/PlantSearchBar';
 import { useAddPlant } from '@/features/lists/plants/useAddPlant';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useSortOrder } from '@/hooks/useSortOrder';
-import { getListPlantPage, type ListPlantSummary } from '@/systems/lists/ListPlantQueries';
+import {
+  type ChecklistFilter,
+  getListPlantPage,
+  type ListPlantSummary,
+} from '@/systems/lists/ListPlantQueries';
 import type { PlantListDetails } from '@/systems/lists/PlantListQueries';
 
-const NO_PLANTS_STATE = {
-  icon: Sprout,
-  title: 'No plants yet',
-  detail: 'Take a picture and name the plant, or add the plants you hope to find.',
-};
-const NO_MATCH_STATE = {
-  icon: SearchX,
-  title: 'No plants match',
-  detail: 'Try the first letters of a scientific name, a common name or a family.',
-};
-
 /** The plant side of List Detail. */
-export function usePlantContent(list: PlantListDetails): ListDetailContent<ListPlantSummary> {
+export function usePlantContent(
+  list: PlantListDetails
+): ListDetailContent<SectionRow<ListPlantSummary>> {
   // Null while the search bar is closed.
   const searchText$ = useObservable<string | null>(null);
   const searchText = useValue(searchText$);
+  const isSearching = searchText !== null;
+  const selectedFilter$ = useObservable<ChecklistFilter>('all');
+  const selectedFilter = useValue(selectedFilter$);
+  // A filter applies only while its chips are shown.
+  const checklistFilter = isSearching || list.plantCount === 0 ? 'all' : selectedFilter;
   const { sortOrder, setSortOrder } = useSortOrder();
   const addPlant = useAddPlant(list.id);
   const plants = usePagedQuery(getListPlantPage, {
     listId: list.id,
     searchText: searchText ?? '',
     sortOrder,
+    checklistFilter,
   });
 
   return {
     ...plants,
-    renderRow: (plant) => <ListPlantRow listId={list.id} plant={plant} />,
+    rows: useSectionRows(plants.rows),
+    renderRow: (plant) => <ListPlantRow plant={plant} />,
     controls: (
       <PlantControls
         list={list}
+        checklistFilter={checklistFilter}
         sortOrder={sortOrder}
+        onChecklistFilterChange={(filter) => selectedFilter$.set(filter)}
         onSortOrderChange={setSortOrder}
         onSearch={() => searchText$.set('')}
       />
     ),
-    searchBar: searchText !== null && (
+    searchBar: isSearching && (
       <PlantSearchBar
         searchText={searchText}
         onChangeText={(text) => searchText$.set(text)}
         onCancel={() => searchText$.set(null)}
       />
     ),
-    emptyState: <EmptyState {...(list.plantCount === 0 ? NO_PLANTS_STATE : NO_MATCH_STATE)} />,
+    emptyState: isSearching ? (
+      <NoMatchState />
+    ) : (
+      <PlantEmptyState checklistFilter={checklistFilter} />
+    ),
     addAction: { icon: Plus, label: 'Add plant', onPress: addPlant },
   };
 }

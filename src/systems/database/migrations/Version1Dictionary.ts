@@ -34,7 +34,7 @@ export const DICTIONARY_SCHEMA = [
 
   `CREATE VIRTUAL TABLE dictionaryEntriesSearch USING fts5 (
     indexedWords, content = 'dictionaryEntries', content_rowid = 'searchId',
-    tokenize = 'ascii', prefix = '1 2', detail = none, columnsize = 0
+    tokenize = 'ascii', prefix = '1 2 3', detail = none, columnsize = 0
   )`,
   'CREATE VIRTUAL TABLE dictionaryEntriesTerms USING fts5vocab (dictionaryEntriesSearch, row)',
 

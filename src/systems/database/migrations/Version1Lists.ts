@@ -42,8 +42,10 @@ export const LIST_SCHEMA = [
     latestPictureAt INTEGER,
     UNIQUE (entryId, listId)
   ) STRICT`,
-  'CREATE INDEX listPlantsByName ON listPlants (listId, sortName)',
-  'CREATE INDEX listPlantsByLatestPicture ON listPlants (listId, latestPictureAt DESC, sortName)',
+  // firstObservedAt lets the Seen and Not yet filters skip rows without reading the table.
+  'CREATE INDEX listPlantsByName ON listPlants (listId, sortName, firstObservedAt)',
+  `CREATE INDEX listPlantsByLatestPicture
+   ON listPlants (listId, latestPictureAt DESC, sortName, firstObservedAt)`,
   `CREATE TRIGGER afterListPlantInsert AFTER INSERT ON listPlants BEGIN
     UPDATE plantLists
     SET plantCount = plantCount + 1,

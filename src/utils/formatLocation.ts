@@ -25,8 +25,12 @@ const COMPASS_POINT_NAMES: Record<CompassPoint, string> = {
 };
 
 /** Five decimal places resolve about one metre. */
+export function formatDegrees(degrees: number): string {
+  return degrees.toFixed(5);
+}
+
 export function formatCoordinates({ lat, lon }: Coordinates): string {
-  return `${lat.toFixed(5)}, ${lon.toFixed(5)}`;
+  return `${formatDegrees(lat)}, ${formatDegrees(lon)}`;
 }
 
 /** Formats a length in whole metres or feet. */

@@ -3,7 +3,7 @@ import type { LocationFix, LocationProvider } from '@/types/services/LocationPro
 
 export const LOCATION_TIMEOUT_MS = 15_000;
 const TARGET_ACCURACY_M = 50;
-const MAX_FIX_AGE_MS = 30_000;
+export const MAX_FIX_AGE_MS = 30_000;
 
 export type LocationResult =
   { status: 'located'; fix: LocationFix } | { status: 'denied' | 'unavailable' };

@@ -33,6 +33,10 @@ export const MARKER_SCHEMA = [
   'CREATE INDEX markersByPicture ON markers (pictureId) WHERE pictureId IS NOT NULL',
   'CREATE INDEX markersPendingGeocode ON markers (isGeocodeDeferred) WHERE isGeocodePending = 1',
 
+  `CREATE TRIGGER rejectUnassignedMarker BEFORE INSERT ON markers
+   WHEN (SELECT isUnassigned FROM plantLists WHERE id = new.listId) BEGIN
+    SELECT RAISE(ABORT, 'the list with isUnassigned = 1 cannot have markers');
+  END`,
   `CREATE TRIGGER afterMarkerInsert AFTER INSERT ON markers BEGIN ${buildCountUpdate('new')} END`,
   `CREATE TRIGGER afterMarkerDelete AFTER DELETE ON markers BEGIN ${buildCountUpdate('old')} END`,
   `CREATE TRIGGER afterMarkerUpdate AFTER UPDATE OF listId, visibility ON markers BEGIN

@@ -1,0 +1,35 @@
+import { View } from 'react-native';
+import { FormTextField } from '@/components/forms/FormTextField';
+import type { LocationFieldsApi } from '@/features/markers/editor/useLocationFields';
+import type { MarkerFormApi } from '@/features/markers/editor/useMarkerForm';
+
+const AXES = [
+  { axis: 'lat', label: 'Latitude' },
+  { axis: 'lon', label: 'Longitude' },
+] as const;
+
+interface CoordinateFieldsProps {
+  form: MarkerFormApi;
+  fields: LocationFieldsApi;
+}
+
+export function CoordinateFields({ form, fields }: CoordinateFieldsProps) {
+  return (
+    <View className="flex-row gap-2 pt-2">
+      {AXES.map(({ axis, label }) => (
+        <View key={axis} className="flex-1">
+          <FormTextField
+            control={form.control}
+            name={axis}
+            label={label}
+            // The numeric pads lack letters and, on iOS, a minus sign. Android shows its full keyboard.
+            keyboardType="numbers-and-punctuation"
+            autoCorrect={false}
+            onChangeText={(text) => fields.enterText(axis, text)}
+            onBlur={fields.distributePair}
+          />
+        </View>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,28 @@
+import type { Coordinates } from '@/types/Models';
+import type { LocationFix } from '@/types/services/LocationProvider';
+import { getBearingDegrees, getDistanceM } from '@/utils/geodesy';
+
+/** Below a slow walk, the heading that GPS reports is noise. */
+const MIN_WALKING_SPEED_METERS_PER_SECOND = 0.5;
+
+export interface Guidance {
+  distanceM: number;
+  bearingDegrees: number;
+  /** The direction of travel. Null unless the user is walking. */
+  headingDegrees: number | null;
+  accuracyM: number;
+  isWithinAccuracy: boolean;
+}
+
+/** Describes the way from `fix` to `destination`. */
+export function getGuidance(fix: LocationFix, destination: Coordinates): Guidance {
+  const distanceM = getDistanceM(fix, destination);
+  const isWalking = (fix.speedMetersPerSecond ?? 0) >= MIN_WALKING_SPEED_METERS_PER_SECOND;
+  return {
+    distanceM,
+    bearingDegrees: getBearingDegrees(fix, destination),
+    headingDegrees: isWalking ? fix.headingDegrees : null,
+    accuracyM: fix.accuracyM,
+    isWithinAccuracy: distanceM <= fix.accuracyM,
+  };
+}

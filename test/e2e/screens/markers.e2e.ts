@@ -2,7 +2,8 @@ import { expect } from '@playwright/test';
 import { checkScreen } from '../checkScreen';
 import { enterText, getVisibleText, openApp, pressButton, test } from '../fixtures';
 
-const LONG_TITLE = 'Wet ledge above the second switchback, behind the fallen cedar and the old cairn';
+const LONG_TITLE =
+  'Wet ledge above the second switchback, behind the fallen cedar and the old cairn';
 
 async function openMarkerView(page, query, listName = 'Ridge Walk') {
   await openApp(page, query);
@@ -12,7 +13,10 @@ async function openMarkerView(page, query, listName = 'Ridge Walk') {
 
 test('Marker view', async ({ page }) => {
   await openMarkerView(page, '');
-  await page.getByRole('img', { name: /\d markers/ }).first().waitFor();
+  await page
+    .getByRole('img', { name: /\d markers/ })
+    .first()
+    .waitFor();
   await checkScreen(page, 'markers-list');
   await pressButton(page, /^Select$/);
   await page.getByRole('checkbox', { name: 'Seep below the spring' }).click();

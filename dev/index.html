@@ -4,7 +4,7 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <title>Florula</title>
-    <link rel="icon" href="/pictures/trillium-ovatum-1.jpg" />
+    <link rel="icon" href="/favicon.png" />
   </head>
   <body>
     <div id="root"></div>

@@ -69,6 +69,7 @@ async function main() {
   for (const variant of [...listIosVariants(), ...listAndroidVariants()]) {
     await renderVariant(page, variant);
   }
+  await renderVariant(page, { path: 'dev/public/favicon.png', size: 64, css: '' });
   const aboutIcon = await renderVariant(page, { size: 288, css: '' });
   const imageSource = { uri: `data:image/png;base64,${aboutIcon.toString('base64')}` };
   writeFileSync(ABOUT_ICON_PATH, `${JSON.stringify(imageSource, null, 2)}\n`);

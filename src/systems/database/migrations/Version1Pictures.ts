@@ -1,13 +1,19 @@
-/** Trigger statements that add the `new` row to, or subtract the `old` row from, each count. */
-function buildCountUpdates(row: 'new' | 'old'): string {
-  const operator = row === 'new' ? '+' : '-';
+/** A trigger adds its `new` row to each count, and subtracts its `old` row. */
+const COUNT_OPERATORS = { new: '+', old: '-' };
+
+function buildEntryCountUpdate(row: 'new' | 'old'): string {
+  return `
+    UPDATE dictionaryEntries SET pictureCount = pictureCount ${COUNT_OPERATORS[row]} 1
+    WHERE id = ${row}.entryId;`;
+}
+
+function buildListCountUpdates(row: 'new' | 'old'): string {
+  const operator = COUNT_OPERATORS[row];
   return `
     UPDATE plantLists
     SET pictureCount = pictureCount ${operator} 1,
         unlabelledPictureCount = unlabelledPictureCount ${operator} (${row}.entryId IS NULL)
     WHERE id = ${row}.listId;
-    UPDATE dictionaryEntries SET pictureCount = pictureCount ${operator} 1
-    WHERE id = ${row}.entryId;
     UPDATE listPlants
     SET pictureCount = pictureCount ${operator} 1,
         latestPictureAt = (
@@ -41,6 +47,7 @@ export const PICTURE_SCHEMA = [
   'CREATE INDEX picturesByList ON pictures (listId, takenDay, takenAt)',
   'CREATE INDEX picturesByEntry ON pictures (entryId, takenDay, takenAt)',
   'CREATE INDEX picturesByListAndEntry ON pictures (listId, entryId, takenDay, takenAt)',
+  'CREATE INDEX picturedListPlantsByName ON listPlants (listId, sortName) WHERE pictureCount > 0',
 
   // These three tables journal file operations; see docs/picture-files.md.
   'CREATE TABLE stagedFiles (filePath TEXT PRIMARY KEY) STRICT',
@@ -53,17 +60,23 @@ export const PICTURE_SCHEMA = [
   ) STRICT`,
 
   `CREATE TRIGGER afterPictureInsert AFTER INSERT ON pictures BEGIN
-    ${buildCountUpdates('new')}
+    ${buildListCountUpdates('new')}
+    ${buildEntryCountUpdate('new')}
     DELETE FROM stagedFiles WHERE filePath = new.filePath;
     DELETE FROM pendingCaptures WHERE filePath = new.filePath;
   END`,
   `CREATE TRIGGER afterPictureDelete AFTER DELETE ON pictures BEGIN
-    ${buildCountUpdates('old')}
+    ${buildListCountUpdates('old')}
+    ${buildEntryCountUpdate('old')}
     INSERT INTO pendingFileDeletions (filePath) VALUES (old.filePath);
   END`,
   `CREATE TRIGGER afterPictureReassign AFTER UPDATE OF listId, entryId ON pictures BEGIN
-    ${buildCountUpdates('old')}
-    ${buildCountUpdates('new')}
+    ${buildListCountUpdates('old')}
+    ${buildListCountUpdates('new')}
     UPDATE plantLists SET coverPictureId = NULL WHERE coverPictureId = new.id AND id <> new.listId;
+  END`,
+  `CREATE TRIGGER afterPictureLabel AFTER UPDATE OF entryId ON pictures BEGIN
+    ${buildEntryCountUpdate('old')}
+    ${buildEntryCountUpdate('new')}
   END`,
 ];

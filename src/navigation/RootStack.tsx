@@ -9,8 +9,9 @@ import { ListPlantScreen } from '@/features/lists/plants/ListPlantScreen';
 import { MarkerEditorScreen } from '@/features/markers/editor/MarkerEditorScreen';
 import { FindAgainScreen } from '@/features/markers/find/FindAgainScreen';
 import { MapScreen } from '@/features/markers/map/MapScreen';
+import { CaptionEditorScreen } from '@/features/pictures/caption/CaptionEditorScreen';
+import { PictureDetailScreen } from '@/features/pictures/detail/PictureDetailScreen';
 import { ListPicturesScreen } from '@/features/pictures/ListPicturesScreen';
-import { PictureDetailScreen } from '@/features/pictures/PictureDetailScreen';
 import { UnassignedScreen } from '@/features/pictures/UnassignedScreen';
 import { AboutScreen } from '@/features/settings/AboutScreen';
 import { SettingsScreen } from '@/features/settings/SettingsScreen';
@@ -35,13 +36,17 @@ export function RootStack() {
       <Stack.Screen name="ListEditor" component={ListEditorScreen} />
       <Stack.Screen name="ListDetail" component={ListDetailScreen} />
       <Stack.Screen name="ListPlant" component={ListPlantScreen} />
-      <Stack.Screen name="ListPictures" component={ListPicturesScreen} />
-      <Stack.Screen name="Unassigned" component={UnassignedScreen} />
-      <Stack.Screen
-        name="PictureDetail"
-        component={PictureDetailScreen}
-        options={{ animation: 'fade', animationDuration: 200 }}
-      />
+      {/* These screens use sideways drags, so iOS swipes back from the edge only. */}
+      <Stack.Group screenOptions={{ fullScreenGestureEnabled: false }}>
+        <Stack.Screen name="ListPictures" component={ListPicturesScreen} />
+        <Stack.Screen name="Unassigned" component={UnassignedScreen} />
+        <Stack.Screen
+          name="PictureDetail"
+          component={PictureDetailScreen}
+          options={{ animation: 'fade', animationDuration: 200 }}
+        />
+      </Stack.Group>
+      <Stack.Screen name="CaptionEditor" component={CaptionEditorScreen} />
       <Stack.Screen name="Entry" component={EntryScreen} />
       <Stack.Screen name="EntryEditor" component={EntryEditorScreen} />
       <Stack.Screen name="MarkerEditor" component={MarkerEditorScreen} />

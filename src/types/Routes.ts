@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { ImportJob, PictureFilter } from '@/types/Models';
+import type { Rectangle } from '@/types/Geometry';
+import type { ImportJob, PictureFilter, SortOrder } from '@/types/Models';
 import type { PickedFile } from '@/types/services/DocumentPicker';
 
 export type TabRoutes = {
@@ -17,7 +18,14 @@ export type StackRoutes = {
   ListPlant: { listId: string; entryId: string };
   ListPictures: { listId: string; isUnlabelledOnly?: boolean };
   Unassigned: undefined;
-  PictureDetail: { pictureId: string; filter: PictureFilter };
+  /** Swipes through `filter` in `sortOrder` (default: date). The picture opens from `tileFrame`. */
+  PictureDetail: {
+    pictureId: string;
+    filter: PictureFilter;
+    sortOrder?: SortOrder;
+    tileFrame?: Rectangle;
+  };
+  CaptionEditor: { pictureId: string };
   Entry: { entryId: string };
   /** Creates an entry, starting from `scientificName`, when `entryId` is omitted. */
   EntryEditor: { entryId?: string; scientificName?: string };

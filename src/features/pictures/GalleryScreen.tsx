@@ -1,33 +1,72 @@
+import { useNavigationState } from '@react-navigation/native';
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
+import { useEffect, useState } from 'react';
 import { EmptyState } from '@/components/EmptyState';
 import { FloatingButton } from '@/components/FloatingButton';
 import { LargeTitle } from '@/components/LargeTitle';
 import { Screen } from '@/components/Screen';
 import { useCamera } from '@/features/pictures/capture/useCamera';
-import { PictureGrid } from '@/features/pictures/PictureGrid';
+import { GroupingControl } from '@/features/pictures/GroupingControl';
+import { SectionedGrid } from '@/features/pictures/grid/SectionedGrid';
+import { PictureHeaderActions } from '@/features/pictures/PictureHeaderActions';
+import { createPictureSelection } from '@/features/pictures/selection/PictureSelection';
+import { SelectionHeader } from '@/features/pictures/selection/SelectionHeader';
+import { SelectionToolbar } from '@/features/pictures/selection/SelectionToolbar';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
-import { getLibraryCounts } from '@/systems/lists/PlantListQueries';
-import { formatCount } from '@/utils/formatText';
+import { useSortOrder } from '@/hooks/useSortOrder';
+import { getGalleryCounts } from '@/systems/pictures/PictureQueries';
+import { formatCount, joinDetails } from '@/utils/formatText';
+
+const EMPTY_STATE = {
+  icon: Images,
+  title: 'No pictures yet',
+  detail: 'Take a picture or import photos. Pictures from all your lists appear here.',
+};
 
 export function GalleryScreen() {
-  const counts = useDatabaseQuery(getLibraryCounts);
+  const counts = useDatabaseQuery(getGalleryCounts);
+  const { sortOrder, setSortOrder } = useSortOrder();
+  const [selection] = useState(createPictureSelection);
   const openCamera = useCamera({});
-  const emptyState = (
-    <EmptyState
-      icon={Images}
-      title="No pictures yet"
-      detail="Pictures from all your lists appear here."
-    />
+
+  // Selected pictures could be deleted from another tab.
+  const isCurrentTab = useNavigationState((state) => state.routeNames[state.index] === 'Gallery');
+  useEffect(() => {
+    if (!isCurrentTab) {
+      selection.endSelection();
+    }
+  }, [isCurrentTab, selection]);
+
+  if (!counts) {
+    return <Screen />;
+  }
+  const hasPictures = counts.pictureCount > 0;
+  const subtitle = joinDetails(
+    formatCount(counts.pictureCount, 'picture'),
+    counts.plantCount > 0 && formatCount(counts.plantCount, 'plant')
   );
   return (
     <Screen>
-      <LargeTitle
-        title="Gallery"
-        subtitle={counts && formatCount(counts.pictureCount, 'picture')}
+      <SelectionHeader selection={selection} filter={{}}>
+        <LargeTitle
+          title="Gallery"
+          subtitle={subtitle}
+          actions={
+            <PictureHeaderActions onSelect={hasPictures ? selection.startSelection : undefined} />
+          }
+        />
+      </SelectionHeader>
+      {hasPictures && <GroupingControl sortOrder={sortOrder} onChange={setSortOrder} />}
+      <SectionedGrid
+        key={sortOrder}
+        sequence={{ filter: {}, sortOrder }}
+        selection={selection}
+        emptyState={<EmptyState {...EMPTY_STATE} />}
       />
-      <PictureGrid filter={{}} columnCount={2} emptyState={emptyState} />
-      <FloatingButton icon={Camera} label="Camera" onPress={openCamera} />
+      <SelectionToolbar selection={selection} isFloating>
+        <FloatingButton icon={Camera} label="Camera" onPress={openCamera} />
+      </SelectionToolbar>
     </Screen>
   );
 }

@@ -1,25 +1,84 @@
+import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
+import Tag from 'lucide-react-native/icons/tag';
+import { useState } from 'react';
+import { BottomBar } from '@/components/BottomBar';
+import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { LargeTitle } from '@/components/LargeTitle';
 import { NavigationBar } from '@/components/NavigationBar';
 import { Screen } from '@/components/Screen';
-import { PictureGrid } from '@/features/pictures/PictureGrid';
+import { useCamera } from '@/features/pictures/capture/useCamera';
+import { GroupingControl } from '@/features/pictures/GroupingControl';
+import { SectionedGrid } from '@/features/pictures/grid/SectionedGrid';
+import { PictureHeaderActions } from '@/features/pictures/PictureHeaderActions';
+import { createPictureSelection } from '@/features/pictures/selection/PictureSelection';
+import { SelectionHeader } from '@/features/pictures/selection/SelectionHeader';
+import { SelectionToolbar } from '@/features/pictures/selection/SelectionToolbar';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+import { useLeaveWhenDeleted } from '@/hooks/useLeaveWhenDeleted';
+import { useSortOrder } from '@/hooks/useSortOrder';
 import { getPlantListDetails } from '@/systems/lists/PlantListQueries';
 import type { ScreenProps } from '@/types/Routes';
+import { formatCount } from '@/utils/formatText';
+
+const NO_PICTURES_STATE = {
+  icon: Images,
+  title: 'No pictures yet',
+  detail: 'Take a picture or import photos to add them to this list.',
+};
+const ALL_LABELLED_STATE = {
+  icon: Tag,
+  title: 'Nothing left to label',
+  detail: 'Every picture in this list has a plant name.',
+};
 
 export function ListPicturesScreen({ route }: ScreenProps<'ListPictures'>) {
-  const { listId, isUnlabelledOnly } = route.params;
+  const { listId, isUnlabelledOnly = false } = route.params;
   const list = useDatabaseQuery(getPlantListDetails, listId);
+  const { sortOrder, setSortOrder } = useSortOrder();
+  const [selection] = useState(createPictureSelection);
+  const openCamera = useCamera({ listId });
+  useLeaveWhenDeleted(list === null);
+
+  if (!list) {
+    return <Screen />;
+  }
   const filter = isUnlabelledOnly ? { listId, entryId: null } : { listId };
-  const emptyState = (
-    <EmptyState icon={Images} title="No pictures yet" detail="Pictures in this list appear here." />
-  );
+  const pictureCount = isUnlabelledOnly ? list.unlabelledPictureCount : list.pictureCount;
+  const hasPictures = pictureCount > 0;
   return (
     <Screen>
-      <NavigationBar />
-      <LargeTitle title={isUnlabelledOnly ? 'Unlabelled' : 'Pictures'} subtitle={list?.name} />
-      <PictureGrid filter={filter} columnCount={2} emptyState={emptyState} />
+      <SelectionHeader selection={selection} filter={filter}>
+        <NavigationBar
+          trailing={
+            <PictureHeaderActions
+              onSelect={hasPictures ? selection.startSelection : undefined}
+              listId={listId}
+            />
+          }
+        />
+      </SelectionHeader>
+      <LargeTitle
+        title={list.name}
+        subtitle={formatCount(pictureCount, isUnlabelledOnly ? 'unlabelled picture' : 'picture')}
+      />
+      {hasPictures && !isUnlabelledOnly && (
+        <GroupingControl sortOrder={sortOrder} onChange={setSortOrder} />
+      )}
+      <SectionedGrid
+        key={sortOrder}
+        sequence={{ filter, sortOrder }}
+        selection={selection}
+        emptyState={
+          <EmptyState {...(list.pictureCount === 0 ? NO_PICTURES_STATE : ALL_LABELLED_STATE)} />
+        }
+      />
+      <SelectionToolbar selection={selection} listId={listId}>
+        <BottomBar>
+          <Button label="Camera" icon={Camera} onPress={openCamera} className="flex-1" />
+        </BottomBar>
+      </SelectionToolbar>
     </Screen>
   );
 }

@@ -1,0 +1,23 @@
+import type { LegendListRef } from '@legendapp/list/react-native';
+import { useMemo, useRef } from 'react';
+import { createDragTarget } from '@/features/pictures/grid/createDragTarget';
+import { TileList, type TileListProps } from '@/features/pictures/grid/TileList';
+import { useCellSize } from '@/features/pictures/grid/useCellSize';
+import type { PictureSelection } from '@/features/pictures/selection/PictureSelection';
+import { SelectionDragArea } from '@/features/pictures/selection/SelectionDragArea';
+
+interface SelectableTileListProps extends Omit<TileListProps, 'header' | 'ref'> {
+  selection: PictureSelection;
+}
+
+export function SelectableTileList(props: SelectableTileListProps) {
+  const listRef = useRef<LegendListRef>(null);
+  const cellSize = useCellSize(props.columnCount);
+  const dragTarget = useMemo(() => createDragTarget(listRef, cellSize), [cellSize]);
+
+  return (
+    <SelectionDragArea selection={props.selection} target={dragTarget}>
+      <TileList {...props} ref={listRef} />
+    </SelectionDragArea>
+  );
+}

@@ -1,0 +1,89 @@
+import { useConfirmation } from '@/components/overlays/useConfirmation';
+import { useProgress } from '@/components/overlays/useProgress';
+import { usePlantChoice } from '@/features/dictionary/choice/usePlantChoice';
+import { useListChoice } from '@/features/lists/choice/useListChoice';
+import { useDatabase, useOverlays } from '@/hooks/useRuntime';
+import { getPictureDetails } from '@/systems/pictures/PictureQueries';
+import {
+  deletePictures,
+  labelPictures,
+  movePictures,
+  PICTURES_PER_BATCH,
+} from '@/systems/pictures/Pictures';
+import type { TaskMonitor } from '@/systems/tasks/Tasks';
+import { formatCount } from '@/utils/formatText';
+
+/** Asks the user, then changes the pictures. Resolves false when the user cancels. */
+export type PictureAction = (pictureIds: string[]) => Promise<boolean>;
+
+/** Label, Move to list and Delete. Pass `listId` when all of the pictures are in that list. */
+export function usePictureActions(listId?: string) {
+  const database = useDatabase();
+  const { showBanner } = useOverlays();
+  const choosePlant = usePlantChoice();
+  const chooseList = useListChoice();
+  const requestConfirmation = useConfirmation();
+  const runWithProgress = useProgress();
+
+  function runTask(
+    title: string,
+    pictureIds: string[],
+    task: (monitor?: TaskMonitor) => Promise<void>
+  ) {
+    return pictureIds.length > PICTURES_PER_BATCH ? runWithProgress(title, task) : task();
+  }
+
+  const requestLabel: PictureAction = async (pictureIds) => {
+    const subject = formatCount(pictureIds.length, 'picture');
+    const firstPicture = pictureIds[0] ? await getPictureDetails(database, pictureIds[0]) : null;
+    const plant = await choosePlant({
+      title: `Label ${subject}`,
+      pictureFilePath: firstPicture?.filePath,
+      listId,
+    });
+    if (!plant) {
+      return false;
+    }
+    await runTask('Labelling pictures', pictureIds, (monitor) =>
+      labelPictures(database, pictureIds, plant.id, monitor)
+    );
+    showBanner({ tone: 'success', title: `${subject} labelled` });
+    return true;
+  };
+
+  const requestMove: PictureAction = async (pictureIds) => {
+    const subject = formatCount(pictureIds.length, 'picture');
+    const list = await chooseList({
+      title: `Move ${subject}`,
+      excludedListId: listId,
+      isUnassignedIncluded: true,
+    });
+    if (!list) {
+      return false;
+    }
+    await runTask('Moving pictures', pictureIds, (monitor) =>
+      movePictures(database, pictureIds, list.id, monitor)
+    );
+    showBanner({ tone: 'success', title: `${subject} moved to ${list.name}` });
+    return true;
+  };
+
+  const requestDeletion: PictureAction = async (pictureIds) => {
+    const subject = formatCount(pictureIds.length, 'picture');
+    const isConfirmed = await requestConfirmation({
+      title: `Delete ${subject}?`,
+      detail: 'This cannot be undone. Copies in your phone’s photo gallery stay.',
+      confirmLabel: `Delete ${subject}`,
+    });
+    if (!isConfirmed) {
+      return false;
+    }
+    await runTask('Deleting pictures', pictureIds, (monitor) =>
+      deletePictures(database, pictureIds, monitor)
+    );
+    showBanner({ tone: 'success', title: `${subject} deleted` });
+    return true;
+  };
+
+  return { requestLabel, requestMove, requestDeletion };
+}

@@ -29,7 +29,7 @@ export function MarkerSummary({ marker }: { marker: MarkerDetails }) {
       >
         {title}
       </Text>
-      <Text numberOfLines={1} className="text-sm text-content-muted">
+      <Text numberOfLines={2} className="text-sm text-content-muted">
         {subject}
         {observedAt !== null && ` · ${formatShortDate(observedAt)}`}
       </Text>

@@ -1,3 +1,4 @@
+import { isAccurateFix } from '@/systems/location/LocationSession';
 import type { Coordinates } from '@/types/Models';
 import type { LocationFix } from '@/types/services/LocationProvider';
 import { getBearingDegrees, getDistanceM } from '@/utils/geodesy';
@@ -12,17 +13,21 @@ export interface Guidance {
   headingDegrees: number | null;
   accuracyM: number;
   isWithinAccuracy: boolean;
+  /** False within a weak fix's accuracy, where the destination can still be far away. */
+  hasArrived: boolean;
 }
 
 /** Describes the way from `fix` to `destination`. */
 export function getGuidance(fix: LocationFix, destination: Coordinates): Guidance {
   const distanceM = getDistanceM(fix, destination);
+  const isWithinAccuracy = distanceM <= fix.accuracyM;
   const isWalking = (fix.speedMetersPerSecond ?? 0) >= MIN_WALKING_SPEED_METERS_PER_SECOND;
   return {
     distanceM,
     bearingDegrees: getBearingDegrees(fix, destination),
     headingDegrees: isWalking ? fix.headingDegrees : null,
     accuracyM: fix.accuracyM,
-    isWithinAccuracy: distanceM <= fix.accuracyM,
+    isWithinAccuracy,
+    hasArrived: isWithinAccuracy && isAccurateFix(fix),
   };
 }

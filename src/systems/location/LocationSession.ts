@@ -62,7 +62,8 @@ export async function startLocationSession(location: LocationProvider): Promise<
   };
 }
 
-function isAccurateFix(fix: LocationFix): boolean {
+/** True for a fix of 50 m or better. */
+export function isAccurateFix(fix: LocationFix): boolean {
   return fix.accuracyM <= TARGET_ACCURACY_M;
 }
 

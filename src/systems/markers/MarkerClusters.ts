@@ -9,7 +9,7 @@ import {
 import type { MarkerPosition } from '@/systems/markers/MarkerQueries';
 import type { MapCamera } from '@/types/services/MapView';
 
-// All three are in points. CELL_SIZE divides the world's width, so no cell crosses the antimeridian.
+// In points. CELL_SIZE divides the world's width, so no cell crosses the antimeridian.
 const CELL_SIZE = 32;
 const MIN_CLUSTER_DISTANCE = 52;
 const OFFSCREEN_MARGIN = 96;

@@ -5,17 +5,21 @@ import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import type { LocationFieldsApi } from '@/features/markers/editor/useLocationFields';
 import { usePlaceLabel } from '@/features/markers/editor/usePlaceLabel';
-import { useLocationDetails } from '@/features/markers/useLocationDetails';
+import { useFixLabel } from '@/features/markers/useFixLabel';
 import { useAction } from '@/hooks/useAction';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { useServices } from '@/hooks/useRuntime';
 
 /** The place label, accuracy and elevation beside Locate, and the reason when there is no fix. */
 export function LocationStatus({ fields }: { fields: LocationFieldsApi }) {
   const { location, fixStatus, locateMarker } = fields;
   const openAppSettings = useAction(useServices().links.openAppSettings);
-  const locationDetails = useLocationDetails(usePlaceLabel(location), location);
+  const isOnline = useIsOnline();
+  const placeLabel = usePlaceLabel(isOnline ? location : null);
+  const fixLabel = useFixLabel(location);
   const isLocating = fixStatus === 'locating';
-  const description = location ? locationDetails : 'No location yet';
+  const lines = [isOnline ? placeLabel : 'Offline. Place name to follow.', fixLabel];
+  const description = location ? lines.filter(Boolean).join('\n') : 'No location yet';
 
   return (
     <View>

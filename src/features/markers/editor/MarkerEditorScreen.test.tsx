@@ -28,7 +28,9 @@ describe('a new marker', () => {
   test('is a private sighting at the current fix', async () => {
     const device = await openNewMarker();
 
-    expect(screen.getByText('Near Carson, Washington · ±6 m · Elevation 860 m')).toBeOnTheScreen();
+    expect(
+      screen.getByText('Near Carson, Washington GPS ±6 m · Elevation 860 m')
+    ).toBeOnTheScreen();
     expect(await saveMarker(device)).toMatchObject({
       kind: 'sighting',
       visibility: 'private',

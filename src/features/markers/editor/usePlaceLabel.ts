@@ -1,32 +1,30 @@
 import { useEffect, useState } from 'react';
-import { useIsOnline } from '@/hooks/useIsOnline';
 import { useServices } from '@/hooks/useRuntime';
 import type { Coordinates } from '@/types/Models';
 import { logError } from '@/utils/logError';
 
-/** Returns the label that saving would give. `coordinates` must keep its identity. */
+/** Looks up the label each time that `coordinates` is another object. */
 export function usePlaceLabel(coordinates: Coordinates | null): string | null {
   const { reverseGeocode } = useServices();
-  const isOnline = useIsOnline();
   const [placeLabel, setPlaceLabel] = useState<string | null>(null);
 
   useEffect(() => {
-    let isCurrent = true;
-    async function updateLabel() {
-      const label =
-        coordinates && isOnline ? await reverseGeocode(coordinates.lat, coordinates.lon) : null;
-      if (isCurrent) {
-        setPlaceLabel(label);
-      }
+    setPlaceLabel(null);
+    if (!coordinates) {
+      return;
     }
-    updateLabel().catch((error) => {
-      logError('reverseGeocode', error);
-      setPlaceLabel(null);
-    });
+    let isCurrent = true;
+    reverseGeocode(coordinates.lat, coordinates.lon)
+      .then((label) => {
+        if (isCurrent) {
+          setPlaceLabel(label);
+        }
+      })
+      .catch((error) => logError('reverseGeocode', error));
     return () => {
       isCurrent = false;
     };
-  }, [coordinates, isOnline, reverseGeocode]);
+  }, [coordinates, reverseGeocode]);
 
   return placeLabel;
 }

@@ -45,8 +45,8 @@ export function CompassDial({ guidance }: { guidance: Guidance | null }) {
       ))}
       <View className="h-2/3 w-2/3 items-center justify-center rounded-full bg-accent-subtle">
         {!guidance && <ActivityIndicator size="large" color={accent} />}
-        {guidance?.isWithinAccuracy && <Icon icon={CircleCheck} color="accent" size={iconSize} />}
-        {guidance && !guidance.isWithinAccuracy && (
+        {guidance?.hasArrived && <Icon icon={CircleCheck} color="accent" size={iconSize} />}
+        {guidance && !guidance.hasArrived && (
           <View
             testID="compass-arrow"
             style={getRotationStyle(guidance.bearingDegrees - upDegrees)}

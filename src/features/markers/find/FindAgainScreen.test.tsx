@@ -44,7 +44,14 @@ test('says when the marker is within the accuracy of the fix', async () => {
   device$.lat.set(0.00196);
   await advanceTime(1000);
 
-  expect(screen.getByText('You are within GPS accuracy. Look around.')).toBeOnTheScreen();
+  expect(screen.getByText('You are within GPS accuracy')).toBeOnTheScreen();
+  expect(screen.getByText('Look around. It is close by.')).toBeOnTheScreen();
+});
+
+test('does not claim arrival on a weak fix', async () => {
+  await openFindAgain({ gps: 'weak', lat: 0.001 });
+
+  expect(screen.getByText('The signal is weak. Open sky helps.')).toBeOnTheScreen();
 });
 
 test('shows no distance once the last fix is 30 s old', async () => {

@@ -33,11 +33,6 @@ export function GuidanceReadout({ guidance }: { guidance: Guidance }) {
         )}
       </Text>
       <Badge {...badge} tone="neutral" className="mt-1 px-3 py-1" />
-      {guidance.isWithinAccuracy && (
-        <Text aria-live="polite" className="pt-2 text-center text-base font-semibold text-accent">
-          You are within GPS accuracy. Look around.
-        </Text>
-      )}
     </View>
   );
 }

@@ -2,6 +2,7 @@ import LocateOff from 'lucide-react-native/icons/locate-off';
 import { Text, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
+import { ArrivalNotice } from '@/features/markers/find/ArrivalNotice';
 import { CompassDial } from '@/features/markers/find/CompassDial';
 import { GuidanceReadout } from '@/features/markers/find/GuidanceReadout';
 import { useLiveFix } from '@/features/markers/find/useLiveFix';
@@ -44,6 +45,7 @@ export function LiveGuidance({ destination }: { destination: Coordinates }) {
           </>
         )}
       </View>
+      {guidance?.isWithinAccuracy && <ArrivalNotice hasArrived={guidance.hasArrived} />}
     </View>
   );
 }

@@ -11,11 +11,12 @@ import { IconButton } from '@/components/IconButton';
 import { SheetHandle } from '@/components/overlays/SheetHandle';
 import { MarkerImage } from '@/features/markers/MarkerImage';
 import { MarkerSummary } from '@/features/markers/MarkerSummary';
-import { useLocationDetails } from '@/features/markers/useLocationDetails';
+import { useFixLabel } from '@/features/markers/useFixLabel';
 import { useOpenInMaps } from '@/features/markers/useOpenInMaps';
 import { useIsCompact } from '@/hooks/useIsCompact';
 import type { MarkerDetails } from '@/systems/markers/MarkerQueries';
 import { useSpringTransition } from '@/theme/useSpringTransition';
+import { joinDetails } from '@/utils/formatText';
 
 const MAX_HEIGHT_RATIO = 0.5;
 
@@ -31,7 +32,7 @@ export function MarkerCard({ marker, onClose, onHeightChange }: MarkerCardProps)
   const maxHeight = useSafeAreaFrame().height * MAX_HEIGHT_RATIO;
   const isCompact = useIsCompact();
   const openInMaps = useOpenInMaps();
-  const locationDetails = useLocationDetails(marker.placeLabel, marker);
+  const locationDetails = joinDetails(marker.placeLabel, useFixLabel(marker));
   const { id: markerId, listId, notes } = marker;
   const mapsAction = { icon: MapIcon, label: 'Open in maps', onPress: () => openInMaps(marker) };
 
@@ -44,8 +45,8 @@ export function MarkerCard({ marker, onClose, onHeightChange }: MarkerCardProps)
     >
       <View
         onLayout={(event) => onHeightChange(event.nativeEvent.layout.height)}
-        className="w-full max-w-xl self-center rounded-t-3xl bg-surface"
-        style={{ maxHeight }}
+        className="w-full max-w-xl self-center rounded-t-3xl border border-b-0 border-outline bg-surface"
+        style={{ maxHeight, boxShadow: '0 -2px 16px rgba(0, 0, 0, 0.2)' }}
       >
         <SheetHandle onSwipeDown={onClose} />
         <ScrollView alwaysBounceVertical={false} contentContainerClassName="gap-2 px-4">

@@ -5,17 +5,13 @@ import type { MarkerLocation } from '@/systems/markers/MarkerFormSchema';
 import { formatLength } from '@/utils/formatLocation';
 import { joinDetails } from '@/utils/formatText';
 
-/** Formats the known parts of "Near Carson, Washington · ±6 m · Elevation 860 m". */
-export function useLocationDetails(
-  placeLabel: string | null,
-  location: MarkerLocation | null
-): string {
+/** Formats the known parts of "GPS ±6 m · Elevation 860 m". */
+export function useFixLabel(location: MarkerLocation | null): string {
   const unit = useValue(useSettings().distanceUnit);
   const accuracyLabel = useAccuracyLabel(location?.accuracyM ?? null);
   const elevationM = location?.elevationM ?? null;
   return joinDetails(
-    placeLabel,
-    accuracyLabel,
+    accuracyLabel && `GPS ${accuracyLabel}`,
     elevationM !== null && `Elevation ${formatLength(elevationM, unit)}`
   );
 }

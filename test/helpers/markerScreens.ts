@@ -10,7 +10,7 @@ export async function createMarkerDevice(markers = [], state = {}) {
   for (const fields of markers) {
     await createTestMarker(device.database, list.id, fields);
   }
-  return device;
+  return { ...device, listId: list.id };
 }
 
 /** Goes from Home to the marker side of "Ridge Walk". */

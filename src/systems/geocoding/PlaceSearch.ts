@@ -1,8 +1,8 @@
 import { PLACE_BAND_LOADERS } from '@/systems/geocoding/generated';
 import {
   countPlaces,
+  decodeName,
   decodeOffset,
-  NAME_SEPARATOR,
   type PlaceGroup,
 } from '@/systems/geocoding/PlaceTableFormat';
 import type { Coordinates } from '@/types/Models';
@@ -69,7 +69,7 @@ function searchGroup(
   if (!nearest) {
     return null;
   }
-  const name = String(names.split(NAME_SEPARATOR)[nearest.index]);
+  const name = decodeName(names, nearest.index);
   return { lat: nearest.lat, lon: nearest.lon, name, regionName, distanceM };
 }
 

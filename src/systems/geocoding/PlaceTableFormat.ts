@@ -30,3 +30,13 @@ export function decodeOffset(offsets: string, offsetIndex: number): number {
 export function countPlaces(offsets: string): number {
   return offsets.length / (2 * OFFSET_LENGTH);
 }
+
+/** Escapes to ASCII, because Hermes stores any other string with two bytes per character. */
+export function encodeName(name: string): string {
+  return name.replace(/[^ -~]+|%/g, encodeURIComponent);
+}
+
+/** Returns the name of the place at `placeIndex`. */
+export function decodeName(names: string, placeIndex: number): string {
+  return decodeURIComponent(String(names.split(NAME_SEPARATOR)[placeIndex]));
+}

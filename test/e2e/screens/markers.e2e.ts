@@ -102,6 +102,17 @@ test('At the marker, and without GPS', async ({ page }) => {
   await checkScreen(page, 'find-again-searching');
 });
 
+test('Markers of a plant', async ({ page }) => {
+  await openApp(page);
+  await pressButton(page, 'Ridge Walk');
+  await pressButton(page, 'Aquilegia formosa');
+  await pressButton(page, 'Add marker');
+  await getVisibleText(page, /GPS ±6 m/).waitFor();
+  await pressButton(page, 'Save marker');
+  await page.getByRole('button', { name: 'Plant sighting' }).waitFor();
+  await checkScreen(page, 'markers-of-plant');
+});
+
 test('A list of 5,000 markers', async ({ page }) => {
   await openMarkerView(page, 'seed=large', 'Regional flora');
   await pressButton(page, 'Show map');

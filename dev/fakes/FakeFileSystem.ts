@@ -1,5 +1,6 @@
 import type { Observable } from '@legendapp/state';
 import { Buffer } from 'buffer';
+import { yieldToEventLoop } from '@/systems/tasks/Tasks';
 import type { FileSystem } from '@/types/services/FileSystem';
 import type { DeviceState } from './DeviceState';
 import type { FakeHost } from './FakeHost';
@@ -8,6 +9,8 @@ const DOCUMENT_DIRECTORY = '/documents';
 const CACHE_DIRECTORY = '/cache';
 const LIBRARY_FILE_PREFIX = `${CACHE_DIRECTORY}/library-`;
 const FREE_SPACE_BYTES = 20 * 1024 ** 3;
+/** Touches and renders run during every native write. The fake lets them run this often. */
+const YIELD_INTERVAL_BYTES = 4 * 1024 ** 2;
 
 export interface FakeFile {
   bytes: Uint8Array;
@@ -25,6 +28,24 @@ export interface FakeFileSystem extends FileSystem {
 
 function getParentPath(path: string): string {
   return path.slice(0, path.lastIndexOf('/'));
+}
+
+/** The views that `appendBytes` may extend, because no other view uses the rest of their buffer. */
+const extensibleViews = new WeakSet<Uint8Array>();
+
+/** Reserves spare capacity, so that writing an archive by appending takes linear time. */
+function appendBytes(existingBytes: Uint8Array, addedBytes: Uint8Array): Uint8Array {
+  const length = existingBytes.length + addedBytes.length;
+  const canExtend =
+    extensibleViews.delete(existingBytes) && length <= existingBytes.buffer.byteLength;
+  const buffer = canExtend ? existingBytes.buffer : new ArrayBuffer(Math.ceil(length * 1.25));
+  const bytes = Buffer.from(buffer, 0, length);
+  if (!canExtend) {
+    bytes.set(existingBytes);
+  }
+  bytes.set(addedBytes, existingBytes.length);
+  extensibleViews.add(bytes);
+  return bytes;
 }
 
 /** An in-memory file system that rejects what react-native-fs rejects on either platform. */
@@ -111,7 +132,11 @@ export function createFakeFileSystem(
     writeBase64: async (path, base64) => writeBytes(path, Buffer.from(base64, 'base64')),
     async appendBase64(path, base64) {
       const existingBytes = fileStore.get(path)?.bytes ?? new Uint8Array();
-      writeBytes(path, Buffer.concat([existingBytes, Buffer.from(base64, 'base64')]));
+      const bytes = appendBytes(existingBytes, Buffer.from(base64, 'base64'));
+      writeBytes(path, bytes);
+      if (bytes.length % YIELD_INTERVAL_BYTES < existingBytes.length % YIELD_INTERVAL_BYTES) {
+        await yieldToEventLoop();
+      }
     },
     getFreeSpaceBytes: async () => (device$.disk.peek() === 'full' ? 0 : FREE_SPACE_BYTES),
     listLibraryTemporaryPaths: async () => listPaths(LIBRARY_FILE_PREFIX),

@@ -30,7 +30,7 @@ export function BackupSheet({ counts, privateMarkerCount, onConfirm }: BackupShe
   const privacyTitle =
     privateMarkerCount > 0
       ? `Includes ${formatCount(privateMarkerCount, 'private marker')}`
-      : 'Includes any private markers';
+      : 'Backups include private markers';
 
   return (
     <SheetContent title="Back up everything" footer={footer}>
@@ -41,7 +41,7 @@ export function BackupSheet({ counts, privateMarkerCount, onConfirm }: BackupShe
         tone="warning"
         icon={Lock}
         title={privacyTitle}
-        detail="It also shows where your pictures were taken, so keep it to yourself."
+        detail="The file also shows where your pictures were taken, so keep it to yourself."
       />
       {plan && plan.missingPictureCount > 0 && (
         <Notice

@@ -26,7 +26,7 @@ export function RestoreSheet({ manifest, onClose }: RestoreSheetProps) {
       <Notice
         tone="success"
         icon={Archive}
-        title={`Saved ${format(createdAt, "MMMM d, yyyy 'at' h:mm a")}`}
+        title={`Saved ${format(createdAt, "MMM d, yyyy 'at' h:mm a")}`}
         detail={partCount > 1 ? partDetail : undefined}
       />
       <LibraryCountRows counts={countBackupRows(manifest)} />

@@ -2,6 +2,9 @@ import type { ReactNode } from 'react';
 import { Pressable, Text, View } from 'react-native';
 import { mergeClassNames } from '@/utils/mergeClassNames';
 
+/** Names of subspecies and varieties differ only at their end. */
+const MAX_TITLE_LINE_COUNT = 4;
+
 interface ListRowProps {
   title: string;
   subtitle?: string;
@@ -33,7 +36,7 @@ export function ListRow({
       {leading}
       <View className="flex-1">
         <Text
-          numberOfLines={2}
+          numberOfLines={MAX_TITLE_LINE_COUNT}
           className={mergeClassNames(
             'text-base font-medium leading-5 text-content',
             titleClassName
@@ -42,7 +45,7 @@ export function ListRow({
           {title}
         </Text>
         {Boolean(subtitle) && (
-          <Text numberOfLines={1} className="text-sm text-content-muted">
+          <Text numberOfLines={2} className="text-sm text-content-muted">
             {subtitle}
           </Text>
         )}

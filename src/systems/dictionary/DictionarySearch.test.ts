@@ -90,6 +90,18 @@ test.each([
   expect(await findNames({ searchText }, { isSuggestion: true })).toEqual(expectedNames);
 });
 
+test('pages of 1 row have the order of one long page', async () => {
+  const pages = await Promise.all(
+    [0, 1, 2].map((offset) => getEntryPage(database, { limit: 1, offset }, { searchText: 'ros' }))
+  );
+
+  expect(pages.flat().map((row) => row.scientificName)).toEqual([
+    'Rosa nutkana',
+    'Cistus albidus',
+    'Fragaria vesca',
+  ]);
+});
+
 test('the page after the last match has no suggestions', async () => {
   expect(await getEntryPage(database, { limit: 1, offset: 1 }, { searchText: 'lunaria' })).toEqual(
     []

@@ -46,7 +46,18 @@ export function getEntryPage(
 }
 
 /** Returns one page of the entries that `search` selects within `scope`. */
-export function selectEntrySummaries(
+export async function selectEntrySummaries(
+  reader: SqlReader,
+  page: Page,
+  search: NameSearch,
+  scope: EntryScope
+): Promise<EntrySummary[]> {
+  // The first letters match thousands of entries, but their top matches alone fill a page.
+  const topRows = search.topMatches && (await selectPage(reader, page, search.topMatches, scope));
+  return topRows?.length === page.limit ? topRows : selectPage(reader, page, search, scope);
+}
+
+function selectPage(
   reader: SqlReader,
   page: Page,
   search: NameSearch,

@@ -58,8 +58,8 @@ function mergeFieldGroup<Fields extends DictionaryEntryFields>(
   first: Fields,
   repeats: DictionaryEntryFields[]
 ): Fields {
-  const merged = Object.assign({}, first);
-  merged.commonNames = first.commonNames.concat(repeats.flatMap((fields) => fields.commonNames));
+  const commonNames = first.commonNames.concat(repeats.flatMap((fields) => fields.commonNames));
+  const merged = Object.assign({}, first, { commonNames });
   for (const fields of repeats) {
     merged.family ??= fields.family;
     merged.description ??= fields.description;

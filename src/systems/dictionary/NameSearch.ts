@@ -17,8 +17,10 @@ const IS_INDEX_MATCH = '(searchId IN (SELECT rowid FROM dictionaryEntriesSearch(
 export interface NameSearch {
   sql: string;
   parameters: SqlParameter[];
-  /** When true, the rows have a `relevance` column. When false, they are the whole table. */
-  isFiltered: boolean;
+  /** True when the rows have a `relevance` column, which makes SQLite read and sort them all. */
+  isRanked: boolean;
+  /** Selects exactly the rows of the highest relevance, through the index on `normalizedName`. */
+  topMatches?: NameSearch;
 }
 
 export interface SearchResult {
@@ -49,16 +51,24 @@ export async function searchNames<Row>(
 
 /** Puts the most relevant rows of `entry`, the alias of `search`, before the order of `orderSql`. */
 export function buildSearchOrder(search: NameSearch, orderSql: string): string {
-  return search.isFiltered ? `entry.relevance DESC, ${orderSql}` : orderSql;
+  return search.isRanked ? `entry.relevance DESC, ${orderSql}` : orderSql;
 }
 
 /** Requires each word as a prefix. The first word ranks a genus over a name over a family. */
 function buildPrefixSearch(words: string[]): NameSearch {
+  const genusPattern = `${words[0]}*`;
+  const namePattern = `* ${words[0]}*|*`;
+  const genusSearch = {
+    sql: 'SELECT * FROM dictionaryEntries WHERE normalizedName GLOB ?',
+    parameters: [genusPattern],
+    isRanked: false,
+  };
   return {
-    sql: `SELECT *, iif(indexedWords GLOB ?, 2, indexedWords GLOB ?) AS relevance
+    sql: `SELECT *, iif(normalizedName GLOB ?, 2, (' ' || indexedWords) GLOB ?) AS relevance
           FROM ${INDEX_MATCHES}`,
-    parameters: [`${words[0]}*`, `* ${words[0]}*|*`, words.map(formatPrefixQuery).join(' AND ')],
-    isFiltered: true,
+    parameters: [genusPattern, namePattern, words.map(formatPrefixQuery).join(' AND ')],
+    isRanked: true,
+    topMatches: words.length === 1 ? genusSearch : undefined,
   };
 }
 
@@ -66,14 +76,14 @@ function buildPrefixSearch(words: string[]): NameSearch {
 function buildSymbolSearch(searchText: string): NameSearch {
   const symbols = foldName(searchText);
   if (symbols === '') {
-    return { sql: 'SELECT * FROM dictionaryEntries', parameters: [], isFiltered: false };
+    return { sql: 'SELECT * FROM dictionaryEntries', parameters: [], isRanked: false };
   }
   return {
     sql: `SELECT *, 0 AS relevance FROM dictionaryEntries
           WHERE instr(normalizedName, ?) OR instr(family, ?)
             OR EXISTS (SELECT 1 FROM json_each(commonNames) WHERE instr(value, ?))`,
     parameters: [symbols, symbols, symbols],
-    isFiltered: true,
+    isRanked: true,
   };
 }
 
@@ -91,7 +101,7 @@ async function buildSpellingSearch(reader: SqlReader, words: string[]): Promise<
     sql: `SELECT *, ${rankingQueries.map(() => IS_INDEX_MATCH).join(' + ')} AS relevance
           FROM ${INDEX_MATCHES}`,
     parameters: [...rankingQueries, requiredQueries.join(' AND ')],
-    isFiltered: true,
+    isRanked: true,
   };
 }
 

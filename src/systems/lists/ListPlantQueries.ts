@@ -106,7 +106,7 @@ function selectListPlants(
   { listId, sortOrder, checklistFilter = 'all' }: ListPlantScope
 ): Promise<ListPlantSummary[]> {
   // CROSS JOIN makes SQLite start from the matches instead of scanning the whole list.
-  const joinOperator = search.isFiltered ? 'CROSS JOIN' : 'JOIN';
+  const joinOperator = search.isRanked ? 'CROSS JOIN' : 'JOIN';
   return selectPlantSummaries(
     reader,
     `WITH entry AS (${search.sql})

@@ -22,7 +22,7 @@ test('Dictionary', async ({ page }) => {
   await checkScreen(page, 'dictionary-suggestions');
   await pressButton(page, /^Aquilegia formosa/);
   await checkScreen(page, 'entry');
-  await page.getByText('Added by you').scrollIntoViewIfNeeded();
+  await page.getByText('Added by you').evaluate((element) => element.scrollIntoView());
   await checkScreen(page, 'entry-pictures');
   await pressButton(page, 'More actions');
   await pressButton(page, 'Delete entry');

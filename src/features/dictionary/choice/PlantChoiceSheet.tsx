@@ -5,6 +5,7 @@ import { Text, View } from 'react-native';
 import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
 import { IconTile } from '@/components/IconTile';
+import { TITLE_MAX_FONT_SCALE } from '@/components/LargeTitle';
 import { ListRow } from '@/components/ListRow';
 import { PlantRow } from '@/components/PlantRow';
 import { SearchField } from '@/components/SearchField';
@@ -81,7 +82,11 @@ export function PlantChoiceSheet({
           <Thumbnail filePath={pictureFilePath} className="h-16 w-16" />
         )}
         <View className="flex-1">
-          <Text role="heading" className="text-xl font-semibold text-content">
+          <Text
+            role="heading"
+            maxFontSizeMultiplier={TITLE_MAX_FONT_SCALE}
+            className="text-xl font-semibold text-content"
+          >
             {title}
           </Text>
           {subtitle}

@@ -46,7 +46,7 @@ export function PlantControls({
           />
         </View>
       )}
-      {list.unlabelledPictureCount > 0 && (
+      {checklistFilter === 'all' && list.unlabelledPictureCount > 0 && (
         <ListRow
           title="Unlabelled pictures"
           subtitle="Choose a plant for each"

@@ -129,10 +129,10 @@ test("a photo without EXIF takes the import time, and not the phone's position",
 });
 
 test.each([
-  ['undecodable', joinBytes('not an image')],
-  ['undecodable', joinBytes()],
-  ['tooLarge', new Uint8Array(100_000_001)],
-])('a file that is %s is named and does not stop the others', async (reason, bytes) => {
+  ['a damaged file', 'undecodable', joinBytes('not an image')],
+  ['an empty file', 'undecodable', joinBytes()],
+  ['a file over 100 MB', 'tooLarge', new Uint8Array(100_000_001)],
+])('%s is named and does not stop the others', async (_description, reason, bytes) => {
   const context = await createTestContext();
 
   const { failures } = await importFiles(context, [PLAIN_JPEG, bytes, PLAIN_JPEG]);
@@ -155,6 +155,7 @@ test('a photo whose thumbnail fails leaves no file', async () => {
 
 test('200 photos leave no temporary file', async () => {
   const context = await createTestContext();
+  context.host.imageCodec.encodeJpeg = async () => PLAIN_JPEG;
 
   await importFiles(context, [
     ...Array(100).fill(PLAIN_JPEG),

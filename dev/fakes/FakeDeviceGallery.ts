@@ -1,5 +1,6 @@
 import type { Observable } from '@legendapp/state';
 import type { DeviceGallery } from '@/types/services/DeviceGallery';
+import { getFileName } from '@/utils/getFileName';
 import type { DeviceState } from './DeviceState';
 import type { FakeFileSystem } from './FakeFileSystem';
 import type { FakeHost } from './FakeHost';
@@ -17,8 +18,7 @@ export function createFakeDeviceGallery(
       if (device$.disk.peek() === 'full') {
         throw new Error(`E_UNABLE_TO_SAVE: could not save ${path}`);
       }
-      const name = path.slice(path.lastIndexOf('/') + 1);
-      host.saveToGallery({ name, bytes: files.readBytes(path) });
+      host.saveToGallery({ name: getFileName(path), bytes: files.readBytes(path) });
       return 'saved';
     },
   };

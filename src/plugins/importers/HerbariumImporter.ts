@@ -2,12 +2,7 @@ import type { Importer } from '@/plugins/importers/Importer';
 import { InvalidRowError } from '@/systems/import/ImportErrors';
 import { normalizeScientificName } from '@/systems/import/ScientificNames';
 import type { CellReader } from '@/systems/import/table/CellReader';
-import {
-  createLocation,
-  parseDecimal,
-  parseLatitude,
-  parseLongitude,
-} from '@/systems/import/table/CoordinateCells';
+import { parseDecimal, parseRecordLocation } from '@/systems/import/table/CoordinateCells';
 import { parseRecordDate } from '@/systems/import/table/DateCells';
 import type { Sighting } from '@/systems/import/table/DraftBuilder';
 import { readScientificName } from '@/systems/import/table/NameCells';
@@ -33,9 +28,9 @@ function getCoordinateText(cells: CellReader, axis: 'lat' | 'lon'): string {
 }
 
 function readSighting(cells: CellReader): Sighting | null {
-  const location = createLocation(
-    parseLatitude(getCoordinateText(cells, 'lat')),
-    parseLongitude(getCoordinateText(cells, 'lon'))
+  const location = parseRecordLocation(
+    getCoordinateText(cells, 'lat'),
+    getCoordinateText(cells, 'lon')
   );
   if (!location) {
     return null;

@@ -1,11 +1,6 @@
 import type { Importer } from '@/plugins/importers/Importer';
-import { InvalidRowError } from '@/systems/import/ImportErrors';
 import type { CellReader } from '@/systems/import/table/CellReader';
-import {
-  createLocation,
-  parseLatitude,
-  parseLongitude,
-} from '@/systems/import/table/CoordinateCells';
+import { parseTypedLocation } from '@/systems/import/table/CoordinateCells';
 import type { RowDetails } from '@/systems/import/table/DraftBuilder';
 import { readScientificName } from '@/systems/import/table/NameCells';
 import {
@@ -16,21 +11,11 @@ import {
 } from '@/systems/import/table/RowValidation';
 import { readTableDraft } from '@/systems/import/table/TableDraft';
 import type { RowFormat } from '@/systems/import/table/TableRecords';
-import type { Coordinates } from '@/types/Models';
 import { formatCount } from '@/utils/formatText';
-
-function readLocation(cells: CellReader): Coordinates | null {
-  const lat = parseLatitude(cells.getText('lat'));
-  const lon = parseLongitude(cells.getText('lon'));
-  if ((lat === null) !== (lon === null)) {
-    throw new InvalidRowError(`The ${lat === null ? 'latitude' : 'longitude'} is missing.`);
-  }
-  return createLocation(lat, lon);
-}
 
 /** The notes of a located row may describe the spot, so only its private marker carries them. */
 function readDetails(cells: CellReader): RowDetails {
-  const location = readLocation(cells);
+  const location = parseTypedLocation(cells.getText('lat'), cells.getText('lon'));
   const notes = parseLongText(cells.getText('notes'));
   return {
     commonNames: parseCommonNames(cells.getText('commonName')),

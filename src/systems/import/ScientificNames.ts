@@ -29,7 +29,8 @@ const QUALIFIER_PATTERN = /^(aff|cf|nr)\.?$/;
 const UNNAMED_SPECIES_PATTERN = /^spp?\.?$/;
 /** After these come capitalised words that are part of the name: "Carex sect. Ovales". */
 const NAMED_GROUP_PATTERN = /^(subg|subgen|sect|subsect|ser|cv)\.$/;
-const AGGREGATE_PATTERN = /^(agg\.?|aggr\.|complex|group|s\.l\.|s\.str\.)$/;
+/** An aggregate, or a letter that marks an informal variant. */
+const SUFFIX_PATTERN = /^(agg\.?|aggr\.|complex|group|s\.l\.|s\.str\.|[a-d])$/;
 /** Lower-case words that belong to an author citation or a nomenclatural note. */
 const CITATION_WORD_PATTERN =
   /^(ex|et|in|and|non|nec|sensu|hort|auct|emend|fil|filius|bis|d[aeiou]|de[lnrs]|della|dos|l[ae]|te[nr]|v[ao]n|zur?)$/;
@@ -52,8 +53,8 @@ function isHybridSign(token = ''): boolean {
   return token === HYBRID_SIGN || token === 'x' || token === 'X';
 }
 
-/** Reads what follows × or = in a hybrid: "rubra", "A. rubra" or "Actaea rubra". */
-function readHybridOperand([first = '', second]: string[]): string[] {
+/** Reads the first word after ×, = or /: an epithet, or the genus of "A. rubra". */
+function readOperand([first = '', second]: string[]): string[] {
   const isFollowedByEpithet = second === undefined || isEpithet(second) || isHybridSign(second);
   return isEpithet(first) || (GENUS_PATTERN.test(first) && isFollowedByEpithet) ? [first] : [];
 }
@@ -66,9 +67,9 @@ function readNamePart([token = '', ...rest]: string[], { words, isInCitation }: 
     // Without an epithet after it, "f." is filius, as in "Hook. f.".
     return isEpithet(nextToken) ? [rank, nextToken] : [];
   }
-  if (isHybridSign(token) || (token === '=' && words.includes(HYBRID_SIGN))) {
-    const operand = readHybridOperand(rest);
-    return operand.length > 0 ? [token === '=' ? token : HYBRID_SIGN, ...operand] : [];
+  if (isHybridSign(token) || token === '/' || (token === '=' && words.includes(HYBRID_SIGN))) {
+    const operand = readOperand(rest);
+    return operand.length > 0 ? [isHybridSign(token) ? HYBRID_SIGN : token, ...operand] : [];
   }
   if (CULTIVAR_PATTERN.test(token)) {
     return [`'${token.slice(1, -1)}'`];
@@ -83,7 +84,7 @@ function readNamePart([token = '', ...rest]: string[], { words, isInCitation }: 
   if (NAMED_GROUP_PATTERN.test(token)) {
     return [token, ...(token === 'cv.' ? rest : rest.slice(0, 1))];
   }
-  return AGGREGATE_PATTERN.test(token) || (!isInCitation && isEpithet(token)) ? [token] : [];
+  return SUFFIX_PATTERN.test(token) || (!isInCitation && isEpithet(token)) ? [token] : [];
 }
 
 function splitIntoTokens(name: string): string[] {
@@ -93,10 +94,10 @@ function splitIntoTokens(name: string): string[] {
 
 /**
  * Drops authors, years and nomenclatural notes, and keeps ranks, hybrids, cultivars and
- * qualifiers. Text longer than `MAX_CITATION_LENGTH` is returned unchanged.
+ * qualifiers. Text that cannot be a Latin name is returned unchanged.
  */
 export function normalizeScientificName(name: string): string {
-  if (name.length > MAX_CITATION_LENGTH) {
+  if (name.length > MAX_CITATION_LENGTH || !/^\s*[A-Za-z×]/.test(name)) {
     return name;
   }
   const tokens = splitIntoTokens(name.normalize('NFC'));

@@ -27,9 +27,17 @@ export function parseDecimal(cell: string): number | null {
   return cell !== '' && DECIMAL_PATTERN.test(cell) ? Number(cell.replace(',', '.')) : null;
 }
 
-/** Reads degrees with a typographic minus, a degree sign, minutes or a hemisphere letter. */
+/** Converts full-width digits, and the negatives −5, (5) and 5-, to plain ASCII. */
+function normalizeNumberText(cell: string): string {
+  return cell
+    .replace(/[！-～]/g, (character) => character.normalize('NFKC'))
+    .replace(/[−–]/, '-')
+    .replace(/^\((.+)\)$|^(.+)-$/, '-$1$2');
+}
+
+/** Reads degrees with a degree sign, minutes or a hemisphere letter. */
 function parseFormattedDegrees(cell: string, { hemispheres }: Axis): number | null {
-  const text = cell.replace(/[−–]/, '-').toUpperCase();
+  const text = normalizeNumberText(cell).toUpperCase();
   const hemisphere = [...hemispheres].find(
     (letter) => text.startsWith(letter) || text.endsWith(letter)
   );
@@ -45,31 +53,39 @@ function parseFormattedDegrees(cell: string, { hemispheres }: Axis): number | nu
   return sign * (degrees + minutes / 60 + seconds / 3600);
 }
 
+/** Returns null for text that is no number. Throws `InvalidRowError` for one out of range. */
 function parseDegrees(cell: string, axis: Axis): number | null {
-  const degrees =
-    cell.length > MAX_COORDINATE_LENGTH
-      ? null
-      : (parseDecimal(cell) ?? parseFormattedDegrees(cell, axis));
-  if (degrees !== null) {
-    return parseField(axis.schema, degrees);
-  }
-  if (MISSING_VALUE_PATTERN.test(cell)) {
+  if (cell === '' || cell.length > MAX_COORDINATE_LENGTH) {
     return null;
   }
-  throw new InvalidRowError(`${axis.label} “${formatExcerpt(cell)}” is not a number.`);
+  const degrees = parseDecimal(cell) ?? parseFormattedDegrees(cell, axis);
+  return degrees === null ? null : parseField(axis.schema, degrees);
 }
 
-/** Returns null for a blank, NA or redacted cell. Throws `InvalidRowError` for an invalid one. */
-export function parseLatitude(cell: string): number | null {
-  return cell === '' ? null : parseDegrees(cell, LATITUDE);
+function parseTypedDegrees(cell: string, axis: Axis): number | null {
+  const degrees = parseDegrees(cell, axis);
+  if (degrees === null && !MISSING_VALUE_PATTERN.test(cell)) {
+    throw new InvalidRowError(`${axis.label} “${formatExcerpt(cell)}” is not a number.`);
+  }
+  return degrees;
 }
 
-/** See `parseLatitude`. */
-export function parseLongitude(cell: string): number | null {
-  return cell === '' ? null : parseDegrees(cell, LONGITUDE);
-}
-
-/** Returns null when either value is missing, and for 0,0, which databases use for unknown. */
-export function createLocation(lat: number | null, lon: number | null): Coordinates | null {
+/** Databases use 0,0 for an unknown location. */
+function createLocation(lat: number | null, lon: number | null): Coordinates | null {
   return lat === null || lon === null || (lat === 0 && lon === 0) ? null : { lat, lon };
+}
+
+/** Reads a portal's coordinates. Other text, which the user cannot correct, means no location. */
+export function parseRecordLocation(latCell: string, lonCell: string): Coordinates | null {
+  return createLocation(parseDegrees(latCell, LATITUDE), parseDegrees(lonCell, LONGITUDE));
+}
+
+/** Reads the user's own coordinates. A typing error or half a pair throws `InvalidRowError`. */
+export function parseTypedLocation(latCell: string, lonCell: string): Coordinates | null {
+  const lat = parseTypedDegrees(latCell, LATITUDE);
+  const lon = parseTypedDegrees(lonCell, LONGITUDE);
+  if ((lat === null) !== (lon === null)) {
+    throw new InvalidRowError(`The ${lat === null ? 'latitude' : 'longitude'} is missing.`);
+  }
+  return createLocation(lat, lon);
 }

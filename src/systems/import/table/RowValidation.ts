@@ -1,5 +1,8 @@
 import type { z } from 'zod';
-import { dictionaryEntrySchema } from '@/systems/dictionary/DictionaryEntrySchema';
+import {
+  dictionaryEntrySchema,
+  MAX_PLANT_NAME_LENGTH,
+} from '@/systems/dictionary/DictionaryEntrySchema';
 import { splitCommonNames } from '@/systems/import/FormulaEscaping';
 import { InvalidRowError } from '@/systems/import/ImportErrors';
 import { formatExcerpt } from '@/systems/import/table/CellExcerpts';
@@ -24,11 +27,16 @@ export function parseScientificName(cell: string): string {
   return parseField(dictionaryEntrySchema.shape.scientificName, cell);
 }
 
+/** A comma can be part of a name, so it separates names only in text that is too long for one. */
+function splitOverlongName(name: string): string[] {
+  return name.length > MAX_PLANT_NAME_LENGTH ? splitCommonNames(name.replaceAll(',', ';')) : [name];
+}
+
 /** Splits a cell at its semicolons. Throws `InvalidRowError` when a name is too long. */
 export function parseCommonNames(cell: string): string[] {
-  return cell === ''
-    ? []
-    : parseField(dictionaryEntrySchema.shape.commonNames, splitCommonNames(cell));
+  return splitCommonNames(cell)
+    .flatMap(splitOverlongName)
+    .map((name) => parseField(dictionaryEntrySchema.shape.commonNames.unwrap().element, name));
 }
 
 /** Returns null for a blank cell. Throws `InvalidRowError` when it is too long. */

@@ -21,7 +21,9 @@ import type { PickedFile } from '@/types/services/DocumentPicker';
 import type { FileSystem } from '@/types/services/FileSystem';
 import { capitalizeFirstLetter, collapseWhitespace } from '@/utils/formatText';
 
-export interface NameColumnChoice {
+const BINARY_SAMPLE_LENGTH = 4096;
+
+interface NameColumnChoice {
   index: number;
   /** False when the first row is already a plant. */
   hasHeader: boolean;
@@ -36,6 +38,14 @@ export interface TableChoices {
 
 export interface TableOptions extends TableChoices {
   monitor: TaskMonitor;
+}
+
+/** A database dump can have a stray NUL. Several near the start mean a binary file. */
+function removeNulCharacters(text: string): string {
+  if (text.slice(0, BINARY_SAMPLE_LENGTH).split('\0').length > 2) {
+    throw new FileRefusedError('notText');
+  }
+  return text.replaceAll('\0', '');
 }
 
 function getLayout(text: string, nameColumn?: NameColumnChoice): TableLayout {
@@ -75,10 +85,7 @@ function createPassMonitor(monitor: TaskMonitor, passIndex: 0 | 1): TaskMonitor 
 }
 
 async function parseTable(bytes: Uint8Array, format: RowFormat, options: TableOptions) {
-  const text = decodeTable(bytes, options.encoding);
-  if (text.includes('\0')) {
-    throw new FileRefusedError('notText');
-  }
+  const text = removeNulCharacters(decodeTable(bytes, options.encoding));
   const layout = getLayout(text, options.nameColumn);
   const rows = await parseRows(text, layout, createPassMonitor(options.monitor, 0));
   if (rows.length === 0) {

@@ -7,6 +7,7 @@ export const LAYOUT_SAMPLE_LENGTH = 32_768;
 const SAMPLE_ROW_COUNT = 30;
 const EXAMPLE_COUNT = 3;
 const DELIMITERS = [',', ';', '\t', '|'];
+const RULE_PATTERN = /^[-=_`]{3,}$/;
 
 export interface TableRow {
   /** As a spreadsheet shows it: from 1, counting blank rows, and a multi-line row once. */
@@ -29,6 +30,11 @@ export function isBlankCell(cell: string): boolean {
   return cell.trim() === '';
 }
 
+/** True for a row without text, and for a line of dashes or backticks around a pasted table. */
+export function isBlankRow(cells: string[]): boolean {
+  return cells.every(isBlankCell) || (cells.length === 1 && RULE_PATTERN.test(cells.join('')));
+}
+
 function countFilledCells({ cells }: TableRow): number {
   return cells.filter((cell) => !isBlankCell(cell)).length;
 }
@@ -37,7 +43,7 @@ function readSample(text: string, delimiter: string): Sample {
   const sampleText = text.slice(0, LAYOUT_SAMPLE_LENGTH);
   const rows = Papa.parse<string[]>(sampleText, { delimiter, newline: '\n' })
     .data.map((cells, index) => ({ rowNumber: index + 1, cells }))
-    .filter((row) => !row.cells.every(isBlankCell));
+    .filter((row) => !isBlankRow(row.cells));
   return { delimiter, rows: rows.slice(0, SAMPLE_ROW_COUNT) };
 }
 

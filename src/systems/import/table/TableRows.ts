@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 import { FileRefusedError, MAX_ROW_COUNT, UnclosedQuoteError } from '@/systems/import/ImportErrors';
-import { isBlankCell, type TableLayout, type TableRow } from '@/systems/import/table/TableLayout';
+import { isBlankRow, type TableLayout, type TableRow } from '@/systems/import/table/TableLayout';
 import { type TaskMonitor, throwIfCancelled, yieldToEventLoop } from '@/systems/tasks/Tasks';
 
 /** Characters parsed between two turns of the event loop. */
@@ -67,7 +67,7 @@ export async function parseRows(
     }
     for (const cells of cellRows) {
       rowNumber += 1;
-      if (rowNumber > layout.header.rowNumber && !cells.every(isBlankCell)) {
+      if (rowNumber > layout.header.rowNumber && !isBlankRow(cells)) {
         rows.push({ rowNumber, cells });
       }
     }

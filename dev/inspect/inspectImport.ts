@@ -6,14 +6,10 @@ import { detectImportKind } from '@/systems/import/ImportKind';
 import { getErrorMessage } from '@/systems/messages/ErrorMessages';
 import { NULL_TASK_MONITOR } from '@/systems/tasks/Tasks';
 import type { ImportJob } from '@/types/Models';
-import { createDeviceState } from '../fakes/DeviceState';
-import { createFakeServices } from '../fakes/FakeServices';
-import { createNodeHost } from '../fakes/NodeHost';
+import { createNodeDevice } from '../fakes/NodeDevice';
 
 async function readDraft(requestedKind: ImportJob['kind'], path: string): Promise<ImportDraft> {
-  const { default: initializeSqlite } = await import('@sqlite.org/sqlite-wasm');
-  const host = createNodeHost(await initializeSqlite());
-  const services = createFakeServices(host, createDeviceState({}));
+  const { host, services } = await createNodeDevice();
   const file = { path: `${services.files.cacheDirectory}/document`, name: basename(path) };
   host.fileStore.set(file.path, { bytes: await readFile(path), modifiedAt: Date.now() });
   const importer = getImporter(await detectImportKind(services, file, requestedKind));

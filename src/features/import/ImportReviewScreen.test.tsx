@@ -130,19 +130,21 @@ test('one tap reads an undecoded file as Western European', async () => {
   await openReview(LATIN_1_CSV);
   expect(screen.getByText(/row 2 reads “\uFFFDrable rouge”/)).toBeOnTheScreen();
 
-  await pressButton(/^Western European\s*érable rouge/);
+  await pressButton('Western European');
 
   expect(screen.getByLabelText('1 valid row')).toBeOnTheScreen();
   expect(screen.getByText('érable rouge')).toBeOnTheScreen();
 });
 
-test('a wrong encoding can be changed from the review', async () => {
+test('changing a wrong encoding keeps the typed list name', async () => {
   await openReview(LATIN_1_CSV);
   await pressButton(/^Cyrillic/);
+  await enterText('List name', 'Jardin');
 
   await pressButton(/^Text encoding/);
+  await pressButton('Western European');
 
-  expect(screen.getByText('Some letters can’t be read')).toBeOnTheScreen();
+  expect(screen.getByLabelText('List name')).toHaveDisplayValue('Jardin');
 });
 
 test('a refused file can be replaced without leaving the review', async () => {

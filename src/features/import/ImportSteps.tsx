@@ -1,3 +1,4 @@
+import { useObservable, useValue } from '@legendapp/state/react';
 import { DraftReview } from '@/features/import/review/DraftReview';
 import { EncodingChoice } from '@/features/import/steps/EncodingChoice';
 import { NameColumnChoice } from '@/features/import/steps/NameColumnChoice';
@@ -11,9 +12,22 @@ import type { StackRoutes } from '@/types/Routes';
 /** Shows the progress of reading a file, then a question about it, its refusal or its draft. */
 export function ImportSteps({ file, kind }: StackRoutes['ImportReview']) {
   const { result, progress$, choices, changeChoices } = useImportReview({ file, kind });
+  // Changing a choice reads the file again, which must not lose the name that the user typed.
+  const listName$ = useObservable<string | null>(null);
+  const listName = useValue(listName$);
 
   if (result?.review) {
-    return <DraftReview review={result.review} choices={choices} onChangeChoices={changeChoices} />;
+    return (
+      <DraftReview
+        review={result.review}
+        initialListName={listName ?? result.review.draft.list.name}
+        choices={choices}
+        onChangeChoices={(changes, typedListName) => {
+          listName$.set(typedListName);
+          changeChoices(changes);
+        }}
+      />
+    );
   }
 
   function renderFailure(error: unknown) {

@@ -38,7 +38,7 @@ export function useImportMenu(): () => Promise<void> {
   ];
   const templateItem: MenuItem = {
     label: 'Share a template CSV',
-    detail: 'Send it to your computer and fill it in',
+    detail: 'To fill in on your computer',
     icon: Share,
     onPress: shareTemplate,
   };

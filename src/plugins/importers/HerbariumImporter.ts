@@ -62,7 +62,7 @@ function readNameWithLowerCaseEpithet(cells: CellReader): string {
 }
 
 /** A download repeats each taxon many times, so its text is validated once for each file. */
-function createRowFormat(): RowFormat {
+export function createHerbariumRowFormat(): RowFormat {
   const getName = memoizeByText((name) => parseScientificName(normalizeScientificName(name)));
   const getFamily = memoizeByText((family) =>
     parseFamily(capitalizeFirstLetter(family.toLowerCase()))
@@ -91,7 +91,7 @@ function createRowFormat(): RowFormat {
 export const herbariumImporter: Importer = {
   kind: 'herbarium',
   readDraft: (services, file, options) =>
-    readTableDraft(services.files, file, createRowFormat(), options),
+    readTableDraft(services.files, file, createHerbariumRowFormat(), options),
   markerOption: {
     label: 'Add locations as markers',
     formatDetail: (markerCount) =>

@@ -6,6 +6,7 @@ import type { ImportDraft } from '@/systems/import/ImportDraft';
 export interface PlantPreview {
   entry: DictionaryEntryFields;
   notes: string | null;
+  markerCount: number;
   /** False when the dictionary already has the name. */
   isNew: boolean;
 }
@@ -13,7 +14,7 @@ export interface PlantPreview {
 /** Describes the draft's plants for the review, in the file's order. */
 export async function getPlantPreviews(
   reader: SqlReader,
-  { entries, plants }: ImportDraft
+  { entries, plants, markers }: ImportDraft
 ): Promise<PlantPreview[]> {
   const knownRows = await reader.selectRows<{ entryIndex: number }>(
     `SELECT name.key AS entryIndex FROM json_each(?) AS name
@@ -21,8 +22,13 @@ export async function getPlantPreviews(
     [JSON.stringify(entries.map((entry) => foldName(entry.scientificName)))]
   );
   const knownIndexes = new Set(knownRows.map((row) => row.entryIndex));
+  const markerCounts = new Map<number | null, number>();
+  for (const { entryIndex } of markers) {
+    markerCounts.set(entryIndex, (markerCounts.get(entryIndex) ?? 0) + 1);
+  }
   return plants.flatMap(({ entryIndex, notes }) => {
     const entry = entries[entryIndex];
-    return entry ? [{ entry, notes, isNew: !knownIndexes.has(entryIndex) }] : [];
+    const markerCount = markerCounts.get(entryIndex) ?? 0;
+    return entry ? [{ entry, notes, markerCount, isNew: !knownIndexes.has(entryIndex) }] : [];
   });
 }

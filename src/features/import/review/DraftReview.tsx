@@ -24,8 +24,9 @@ type Row = PlantPreview | DraftError;
 
 interface DraftReviewProps {
   review: ImportReview;
+  initialListName: string;
   choices: TableChoices;
-  onChangeChoices(choices: TableChoices): void;
+  onChangeChoices(choices: TableChoices, typedListName: string): void;
 }
 
 function getFootnote(tab: Tab, rowCount: number): string {
@@ -37,9 +38,14 @@ function getFootnote(tab: Tab, rowCount: number): string {
     : 'There are no plants to import.';
 }
 
-export function DraftReview({ review, choices, onChangeChoices }: DraftReviewProps) {
+export function DraftReview({
+  review,
+  initialListName,
+  choices,
+  onChangeChoices,
+}: DraftReviewProps) {
   const { plants, draft, job } = review;
-  const { form, submitForm } = useImportForm(review);
+  const { form, submitForm } = useImportForm(review, initialListName);
   const tab$ = useObservable<Tab>(job.rowsFailed > 0 ? 'errors' : 'plants');
   const tab = useValue(tab$);
   const rows = tab === 'plants' ? plants : draft.errors;
@@ -58,7 +64,7 @@ export function DraftReview({ review, choices, onChangeChoices }: DraftReviewPro
         review={review}
         control={form.control}
         choices={choices}
-        onChangeChoices={onChangeChoices}
+        onChangeChoices={(changes) => onChangeChoices(changes, form.getValues('name'))}
       />
       {job.kind !== 'shared' && (
         <SegmentedControl<Tab>

@@ -4,13 +4,14 @@ import { Badge } from '@/components/Badge';
 import { IconTile } from '@/components/IconTile';
 import type { PlantPreview } from '@/systems/import/DraftPreview';
 import { formatExcerpt } from '@/systems/import/table/CellExcerpts';
-import { joinDetails } from '@/utils/formatText';
+import { formatCount, joinDetails } from '@/utils/formatText';
 
 export function PlantPreviewRow({ plant }: { plant: PlantPreview }) {
-  const { entry, notes, isNew } = plant;
+  const { entry, notes, markerCount, isNew } = plant;
   const detail = joinDetails(
     entry.commonNames.join(', '),
     entry.family,
+    markerCount > 0 && formatCount(markerCount, 'location'),
     notes && formatExcerpt(notes)
   );
   return (

@@ -27,13 +27,13 @@ function formatContents({ plants, markers, pictures }: ImportDraft): string {
 }
 
 /** `submitForm` commits the draft and opens its list. At the quota, it opens Upgrade instead. */
-export function useImportForm({ job, draft, markerOption }: ImportReview) {
+export function useImportForm({ job, draft, markerOption }: ImportReview, initialListName: string) {
   const navigation = useNavigation();
   const runtime = useRuntime();
   const runWithProgress = useProgress();
   const form = useForm({
     resolver: zodResolver(importFormSchema),
-    defaultValues: { name: draft.list.name, isMarkerOptionChecked: false },
+    defaultValues: { name: initialListName, isMarkerOptionChecked: false },
   });
 
   const { submitForm } = useSubmitAndLeave(form, async ({ name, isMarkerOptionChecked }) => {

@@ -16,11 +16,17 @@ interface Axis {
   label: string;
   /** The letters of the positive and the negative hemisphere. */
   hemispheres: string;
+  limit: number;
   schema: z.ZodType<number>;
 }
 
-const LATITUDE: Axis = { label: 'Latitude', hemispheres: 'NS', schema: latitudeSchema };
-const LONGITUDE: Axis = { label: 'Longitude', hemispheres: 'EW', schema: longitudeSchema };
+const LATITUDE: Axis = { label: 'Latitude', hemispheres: 'NS', limit: 90, schema: latitudeSchema };
+const LONGITUDE: Axis = {
+  label: 'Longitude',
+  hemispheres: 'EW',
+  limit: 180,
+  schema: longitudeSchema,
+};
 
 /** Reads a number with a decimal point or comma. Returns null for anything else. */
 export function parseDecimal(cell: string): number | null {
@@ -59,7 +65,9 @@ function parseDegrees(cell: string, axis: Axis): number | null {
     return null;
   }
   const degrees = parseDecimal(cell) ?? parseFormattedDegrees(cell, axis);
-  return degrees === null ? null : parseField(axis.schema, degrees);
+  // The schema is too slow for 40,000 cells on Hermes, so it only words the error.
+  const isAccepted = degrees === null || Math.abs(degrees) <= axis.limit;
+  return isAccepted ? degrees : parseField(axis.schema, degrees);
 }
 
 function parseTypedDegrees(cell: string, axis: Axis): number | null {

@@ -1,4 +1,3 @@
-import { getBOMEncoding } from '@exodus/bytes/encoding.js';
 import type { ImportDraft } from '@/systems/import/ImportDraft';
 import {
   FileRefusedError,
@@ -45,7 +44,7 @@ function removeNulCharacters(text: string): string {
   if (text.slice(0, BINARY_SAMPLE_LENGTH).split('\0').length > 2) {
     throw new FileRefusedError('notText');
   }
-  return text.replaceAll('\0', '');
+  return text.includes('\0') ? text.replaceAll('\0', '') : text;
 }
 
 function getLayout(text: string, nameColumn?: NameColumnChoice): TableLayout {
@@ -84,24 +83,28 @@ function createPassMonitor(monitor: TaskMonitor, passIndex: 0 | 1): TaskMonitor 
   };
 }
 
-async function parseTable(bytes: Uint8Array, format: RowFormat, options: TableOptions) {
+/** Decodes, parses and validates the bytes of a table. */
+export async function parseTable(bytes: Uint8Array, format: RowFormat, options: TableOptions) {
   const text = removeNulCharacters(decodeTable(bytes, options.encoding));
   const layout = getLayout(text, options.nameColumn);
   const rows = await parseRows(text, layout, createPassMonitor(options.monitor, 0));
   if (rows.length === 0) {
     throw new FileRefusedError('noRows');
   }
-  // A byte-order mark settles the encoding, so there is no other one to offer.
-  const shouldSkipUndecodedRows = options.shouldSkipUndecodedRows || getBOMEncoding(bytes) !== null;
   const monitor = createPassMonitor(options.monitor, 1);
+  const readRecords = (shouldSkipUndecodedRows = false) =>
+    readTableRecords({ layout, rows, shouldSkipUndecodedRows }, format, monitor);
   try {
-    return await readTableRecords({ layout, rows, shouldSkipUndecodedRows }, format, monitor);
+    return await readRecords(options.shouldSkipUndecodedRows);
   } catch (error) {
-    if (error instanceof UndecodedCellError) {
-      const previews = await listEncodingPreviews(bytes, layout, error.cell, monitor);
+    if (!(error instanceof UndecodedCellError)) {
+      throw error;
+    }
+    const previews = await listEncodingPreviews(bytes, layout, error.cell, monitor);
+    if (previews.length > 0) {
       throw new UndecodedCellError(error.cell, previews);
     }
-    throw error;
+    return readRecords(true);
   }
 }
 

@@ -1,6 +1,10 @@
 import { Buffer } from 'buffer';
+import JSZip from 'jszip';
 import { runExport } from '@/systems/export/ExportRunner';
+import { commitImport } from '@/systems/import/CommitImport';
+import { createImportJob } from '@/systems/import/ImportJobs';
 import { createPlantList } from '@/systems/lists/PlantLists';
+import { generatePictureFilePath, getOriginalPath } from '@/systems/pictures/PictureFiles';
 import { NULL_TASK_MONITOR } from '@/systems/tasks/Tasks';
 import { createJpeg } from '../../dev/fakes/NodeHost';
 import { createTestContext } from './testDevice';
@@ -35,8 +39,8 @@ export async function exportTestList(
 }
 
 /** A JPEG that has `text` in its XMP, IPTC and comment segments, and after its last marker. */
-export function createAnnotatedJpeg(text, size = { width: 16, height: 12 }) {
-  const jpeg = Buffer.from(createJpeg(size));
+export function createAnnotatedJpeg(text) {
+  const jpeg = Buffer.from(createJpeg({ width: 16, height: 12 }));
   const segments = [
     [0xe1, `http://ns.adobe.com/xap/1.0/\0${text}`],
     [0xed, `Photoshop 3.0\0${text}`],
@@ -48,4 +52,43 @@ export function createAnnotatedJpeg(text, size = { width: 16, height: 12 }) {
     return [header, payload];
   });
   return Buffer.concat([jpeg.subarray(0, 2), ...segments, jpeg.subarray(2), Buffer.from(text)]);
+}
+
+/** Unpacks a zip with an independent library, into buffers by entry name. */
+export async function unzipFiles(bytes) {
+  const zip = await JSZip.loadAsync(Buffer.from(bytes), { checkCRC32: true });
+  const entries = Object.values(zip.files).map(async (entry) => [
+    entry.name,
+    await entry.async('nodebuffer'),
+  ]);
+  return Object.fromEntries(await Promise.all(entries));
+}
+
+/** Reads `bytes` with `importer` and confirms the draft. Returns the id of the new list. */
+export async function importTestFile(context, importer, bytes) {
+  const file = { name: 'shared', path: context.services.files.writeLibraryFile('shared', bytes) };
+  const draft = await importer.readDraft(context.services, file, { monitor: NULL_TASK_MONITOR });
+  const job = await createImportJob(
+    context.database,
+    { kind: importer.kind, fileName: file.name },
+    draft
+  );
+  const list = await commitImport(context, job, draft, NULL_TASK_MONITOR);
+  return list.id;
+}
+
+/** Adds 12-megapixel pictures of 4 MB each. Their files share one buffer, which is no JPEG. */
+export function addCameraSizePictures({ database, host, listId, services }, pictureCount) {
+  const file = { bytes: new Uint8Array(4e6), modifiedAt: 0 };
+  const filePaths = Array.from({ length: pictureCount }, () => generatePictureFilePath(services));
+  for (const filePath of filePaths) {
+    host.fileStore.set(getOriginalPath(services.files, filePath), file);
+  }
+  return database.runTransaction((transaction) =>
+    transaction.executeStatement(
+      `INSERT INTO pictures (id, listId, filePath, width, height, takenAt, utcOffsetMinutes, origin)
+       SELECT value, ?, value, 4000, 3000, 0, 0, 'camera' FROM json_each(?)`,
+      [listId, JSON.stringify(filePaths)]
+    )
+  );
 }

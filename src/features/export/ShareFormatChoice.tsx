@@ -34,7 +34,7 @@ export function ShareFormatChoice({
   onSelect,
 }: ShareFormatChoiceProps) {
   const fullSize = preview && formatByteSize(preview.fullSize.sizeBytes);
-  const reducedSize = preview && `about ${formatByteSize(preview.reducedSize.sizeBytes)}`;
+  const reducedSize = preview && `About ${formatByteSize(preview.reducedSize.sizeBytes)}`;
 
   function getRadioProps(format: ShareFormat) {
     return { isChecked: format === selectedFormat, onPress: () => onSelect(format) };
@@ -53,7 +53,7 @@ export function ShareFormatChoice({
           <RadioRow
             icon={Images}
             label="With smaller pictures"
-            detail={joinDetails('Quicker to send', reducedSize)}
+            detail={reducedSize ?? 'Measuring…'}
             {...getRadioProps('reducedSize')}
           />
         )}

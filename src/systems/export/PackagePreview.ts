@@ -6,14 +6,15 @@ import type { SystemContext } from '@/systems/SystemContext';
 import { MAX_ARCHIVE_SIZE_BYTES } from '@/systems/zip/ZipLimits';
 import type { FileSystem } from '@/types/services/FileSystem';
 import type { ImageSize } from '@/types/services/ImageEditor';
-import { fitImageSize } from '@/utils/fitImageSize';
 import { splitIntoChunks } from '@/utils/splitIntoChunks';
 
 const CONCURRENT_STAT_COUNT = 100;
-/** The first of these at which the package is safely within the limit is used. */
+/** Smaller pictures get the first of these that meets both targets below, else the minimum. */
 const PREFERRED_EDGE_LENGTHS = [1600, 1024];
 const MIN_EDGE_LENGTH = 640;
-const SAFE_SIZE_BYTES = MAX_ARCHIVE_SIZE_BYTES / 2;
+const TARGET_FRACTION_OF_FULL_SIZE = 0.75;
+/** Half of the limit, because the size of a resized picture is only estimated. */
+const TARGET_SIZE_BYTES = MAX_ARCHIVE_SIZE_BYTES / 2;
 /** Typical of foliage, which compresses poorly. */
 const JPEG_BYTES_PER_PIXEL = 0.25;
 const JSON_COMPRESSION_RATIO = 0.3;
@@ -60,11 +61,12 @@ function estimateManifestSize({ entries, plants, markers, pictures }: ListExport
 }
 
 function estimatePictureSize(picture: MeasuredPicture, maxEdgeLength = Infinity): number {
-  if (Math.max(picture.width, picture.height) <= maxEdgeLength) {
+  const scale = maxEdgeLength / Math.max(picture.width, picture.height);
+  if (scale >= 1) {
     return picture.sizeBytes;
   }
-  const { width, height } = fitImageSize(picture, maxEdgeLength);
-  return Math.min(picture.sizeBytes, width * height * JPEG_BYTES_PER_PIXEL);
+  const pixelCount = picture.width * picture.height * scale ** 2;
+  return Math.min(picture.sizeBytes * scale, pixelCount * JPEG_BYTES_PER_PIXEL);
 }
 
 /** Measures the share package of a list without reading its pictures. */
@@ -84,11 +86,16 @@ export async function getPackagePreview(
     return { maxPictureEdgeLength, sizeBytes, isOversized: sizeBytes > MAX_ARCHIVE_SIZE_BYTES };
   }
 
+  const fullSize = estimateVariant();
+  const targetSizeBytes = Math.min(
+    TARGET_SIZE_BYTES,
+    fullSize.sizeBytes * TARGET_FRACTION_OF_FULL_SIZE
+  );
   const reducedEdgeLength = PREFERRED_EDGE_LENGTHS.find(
-    (edgeLength) => estimateVariant(edgeLength).sizeBytes <= SAFE_SIZE_BYTES
+    (edgeLength) => estimateVariant(edgeLength).sizeBytes <= targetSizeBytes
   );
   return {
-    fullSize: estimateVariant(),
+    fullSize,
     reducedSize: estimateVariant(reducedEdgeLength ?? MIN_EDGE_LENGTH),
     sensitivePictureCount: listExport.pictures.filter(({ time }) => time === null).length,
     missingPictureCount: listExport.pictures.length - pictures.length,

@@ -27,7 +27,7 @@ export function getExportErrorMessage(error: unknown): UserMessage | null {
   }
   if (error instanceof NotAPackageError) {
     return {
-      title: 'This is not a shared list',
+      title: 'This file isn’t a shared list',
       detail: 'Choose a zip file that was made with Share in Florula.',
     };
   }

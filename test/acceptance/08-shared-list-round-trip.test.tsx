@@ -32,7 +32,7 @@ describe('acceptance 8: shared list round trip', () => {
     await pressButton('Confirm');
 
     expect(screen.getByText('western columbine')).toBeOnTheScreen();
-    expect(screen.getByText(/· 1 picture$/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Jun 13.* · 1 picture$/)).toBeOnTheScreen();
     expect(listFilePaths(context, '/documents/pictures')).toHaveLength(1);
     await pressControl('radio', 'Markers 1');
     expect(screen.getByText('Summit')).toBeOnTheScreen();

@@ -1,13 +1,14 @@
 import { Buffer } from 'buffer';
 import JSZip from 'jszip';
 import { runExport } from '@/systems/export/ExportRunner';
+import { encodeJpegSegment } from '@/systems/images/JpegSegments';
 import { commitImport } from '@/systems/import/CommitImport';
 import { createImportJob } from '@/systems/import/ImportJobs';
 import { createPlantList } from '@/systems/lists/PlantLists';
 import { generatePictureFilePath, getOriginalPath } from '@/systems/pictures/PictureFiles';
 import { NULL_TASK_MONITOR } from '@/systems/tasks/Tasks';
-import { createJpeg } from '../../dev/fakes/NodeHost';
 import { createTestContext } from './testDevice';
+import { createExifSegment, createJpegWithSegments, joinBytes } from './testImages';
 
 export type ListContext = Awaited<ReturnType<typeof createListContext>>;
 
@@ -38,20 +39,15 @@ export async function exportTestList(
   return { files, html: output.html, skippedPictureCount };
 }
 
-/** A JPEG that has `text` in its XMP, IPTC and comment segments, and after its last marker. */
+/** A JPEG that has `text` in its EXIF, XMP, IPTC and comment segments, and after its end. */
 export function createAnnotatedJpeg(text) {
-  const jpeg = Buffer.from(createJpeg({ width: 16, height: 12 }));
-  const segments = [
-    [0xe1, `http://ns.adobe.com/xap/1.0/\0${text}`],
-    [0xed, `Photoshop 3.0\0${text}`],
-    [0xfe, text],
-  ].flatMap(([marker, content]) => {
-    const payload = Buffer.from(content);
-    const header = Buffer.from([0xff, marker, 0, 0]);
-    header.writeUInt16BE(payload.length + 2, 2);
-    return [header, payload];
-  });
-  return Buffer.concat([jpeg.subarray(0, 2), ...segments, jpeg.subarray(2), Buffer.from(text)]);
+  const jpeg = createJpegWithSegments(
+    createExifSegment({ DateTimeOriginal: text }),
+    encodeJpegSegment(0xe1, joinBytes('http://ns.adobe.com/xap/1.0/\0', text)),
+    encodeJpegSegment(0xed, joinBytes('Photoshop 3.0\0', text)),
+    encodeJpegSegment(0xfe, joinBytes(text))
+  );
+  return joinBytes(jpeg, text);
 }
 
 /** Unpacks a zip with an independent library, into buffers by entry name. */

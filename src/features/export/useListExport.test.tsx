@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { pressButton, pressControl, renderApp } from 'test/helpers/renderApp';
+import { pressButton, pressControl, renderApp, settleApp } from 'test/helpers/renderApp';
 import {
   addCameraSizePictures,
   createListContext,
@@ -34,9 +34,8 @@ async function openSheet(...buttonNames) {
 }
 
 async function readSharedLocations() {
-  // JSZip schedules its work with timers.
-  jest.useRealTimers();
-  const entries = await unzipFiles(context.host.sharedFiles[0].bytes);
+  // JSZip schedules its work on the fake clock.
+  const [entries] = await Promise.all([unzipFiles(context.host.sharedFiles[0].bytes), settleApp()]);
   return JSON.parse(entries['list.json']).pictures.map((picture) => picture.location);
 }
 

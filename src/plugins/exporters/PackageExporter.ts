@@ -10,7 +10,7 @@ import {
   MAX_PICTURE_SIZE_BYTES,
 } from '@/systems/export/PackageFormat';
 import { getOriginalPath } from '@/systems/pictures/PictureFiles';
-import { throwIfCancelled, yieldToEventLoop } from '@/systems/tasks/Tasks';
+import { throwIfCancelled } from '@/systems/tasks/Tasks';
 import { ArchiveTooLargeError, assertWithinLimit } from '@/systems/zip/ZipErrors';
 import { createZipWriter, type ZipWriter } from '@/systems/zip/ZipWriter';
 import { fitImageSize } from '@/utils/fitImageSize';
@@ -31,7 +31,6 @@ async function addPictures(writer: ZipWriter, pictures: ExportedPicture[], job: 
       packagedPictures.push({ ...picture, ...size, file });
     }
     monitor.reportProgress({ completedCount: index + 1, totalCount: pictures.length });
-    await yieldToEventLoop();
   }
   return packagedPictures;
 }

@@ -58,3 +58,15 @@ test('An empty list with a long name', async ({ page }) => {
   await pressButton(page, 'Share');
   await checkScreen(page, 'share-long-name');
 });
+
+test('A long share shows progress and can be cancelled', async ({ page }) => {
+  await openApp(page, 'seed=medium');
+  await pressButton(page, 'Regional flora');
+  await pressButton(page, 'Share');
+  await page.getByRole('radio', { name: 'With smaller pictures' }).click();
+  await confirmSheet(page, 'Share');
+  await page.getByText('of 1,250').waitFor();
+  await checkScreen(page, 'share-progress');
+  await pressButton(page, 'Cancel');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+});

@@ -23,7 +23,7 @@ const countSchema = z.int().nonnegative();
 const timestampSchema = z
   .int()
   .min(Date.parse('0000-01-01T00:00:00Z'))
-  .max(Date.parse('9999-12-31T23:59:59Z'));
+  .max(Date.parse('9999-12-31T23:59:59.999Z'));
 
 export const backupHeaderSchema = z
   .object({

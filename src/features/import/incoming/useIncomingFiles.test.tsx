@@ -2,6 +2,8 @@ import { act, screen } from '@testing-library/react-native';
 import { pressButton, renderApp, settleApp } from 'test/helpers/renderApp';
 import { createBackupFiles, createBackupSource } from 'test/helpers/testBackups';
 import { listFilePaths } from 'test/helpers/testDevice';
+import { createListContext, exportTestList } from 'test/helpers/testExports';
+import { packageExporter } from '@/plugins/exporters/PackageExporter';
 
 afterEach(() => {
   jest.useRealTimers();
@@ -35,4 +37,12 @@ test('a damaged zip gets a message and leaves no copy', async () => {
 
   expect(await screen.findByText('This zip file is damaged')).toBeOnTheScreen();
   expect(listFilePaths(device, '/cache')).toEqual([]);
+});
+
+test('a share package opens in Import Review, whatever its name', async () => {
+  const { files } = await exportTestList(await createListContext(), packageExporter);
+
+  await openFileWithApp({ name: 'Imported file', bytes: files[0].bytes });
+
+  expect(await screen.findByLabelText('List name')).toHaveDisplayValue('Ridge Walk');
 });

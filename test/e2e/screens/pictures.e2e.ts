@@ -81,3 +81,24 @@ test('List choice with many lists', async ({ page }) => {
   await getVisibleText(page, 'No lists match.').waitFor();
   await checkScreen(page, 'list-choice-no-match');
 });
+
+test("A list's unlabelled pictures, with missing files", async ({ page }) => {
+  // The preview loads each picture file through an object URL.
+  await page.addInitScript(() => {
+    URL.createObjectURL = () => 'data:image/jpeg,';
+  });
+  await openApp(page, 'seed=sample');
+  await pressButton(page, 'Ridge Walk');
+  await pressButton(page, 'Unlabelled pictures');
+  await checkScreen(page, 'list-pictures-missing');
+  await page.getByRole('button', { name: TILE_NAME }).first().click();
+  await getVisibleText(page, 'Picture file missing').waitFor();
+  await checkScreen(page, 'picture-missing');
+  await pressButton(page, /^Back$/);
+  await pressButton(page, 'Select pictures');
+  await pressButton(page, /^All$/);
+  await pressButton(page, /^Label$/);
+  await pressButton(page, 'Aquilegia formosa');
+  await getVisibleText(page, 'Nothing left to label').waitFor();
+  await checkScreen(page, 'list-pictures-all-labelled');
+});

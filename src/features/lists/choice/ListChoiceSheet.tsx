@@ -39,7 +39,7 @@ export function ListChoiceSheet({ title, onClose, ...scope }: ListChoiceSheetPro
 
   const emptyHint = (
     <Text className="px-8 py-8 text-center text-base text-content-muted">
-      {searchText === '' ? 'No list to choose yet. Tap New list to make one.' : 'No lists match.'}
+      {searchText === '' ? 'No list to choose yet. Make one above.' : 'No lists match.'}
     </Text>
   );
 

@@ -24,7 +24,7 @@ export function CaptionForm({ picture }: { picture: Picture }) {
   });
 
   return (
-    <FormScreen title="Edit caption" submitLabel="Save caption" onSubmit={submitForm}>
+    <FormScreen title="Caption" submitLabel="Save caption" onSubmit={submitForm}>
       <Thumbnail filePath={picture.filePath} className="h-28 w-28 self-center" />
       <FormTextField
         control={form.control}

@@ -1,4 +1,5 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import { useState } from 'react';
 import { BottomBar } from '@/components/BottomBar';
 import { IconButton } from '@/components/IconButton';
 import { NavigationBar } from '@/components/NavigationBar';
@@ -21,6 +22,7 @@ interface PictureDetailProps {
 export function PictureDetail({ pictureWindow, tileFrame, onIndexChange }: PictureDetailProps) {
   const { picture, index, totalCount, offset } = pictureWindow;
   const { toolbarActions, showMoreMenu, changePlant } = usePictureDetailActions(picture);
+  const [isExpanded, setIsExpanded] = useState(false);
 
   return (
     <>
@@ -29,17 +31,29 @@ export function PictureDetail({ pictureWindow, tileFrame, onIndexChange }: Pictu
         trailing={<IconButton icon={Ellipsis} label="More actions" onPress={showMoreMenu} />}
       />
       <OpeningTransition sourceFrame={tileFrame}>
-        <PicturePager pictureWindow={pictureWindow} onIndexChange={onIndexChange} />
+        <PicturePager
+          pictureWindow={pictureWindow}
+          onIndexChange={onIndexChange}
+          onTap={() => setIsExpanded(!isExpanded)}
+        />
       </OpeningTransition>
-      {totalCount > 1 && (
-        <ThumbnailStrip key={offset} pictureWindow={pictureWindow} onIndexChange={onIndexChange} />
+      {!isExpanded && (
+        <>
+          {totalCount > 1 && (
+            <ThumbnailStrip
+              key={offset}
+              pictureWindow={pictureWindow}
+              onIndexChange={onIndexChange}
+            />
+          )}
+          <PictureInfo key={picture.id} picture={picture} onLabel={changePlant} />
+          <BottomBar className="items-start gap-0 bg-black px-1">
+            {toolbarActions.map((action) => (
+              <ToolbarButton key={action.label} {...action} />
+            ))}
+          </BottomBar>
+        </>
       )}
-      <PictureInfo key={picture.id} picture={picture} onLabel={changePlant} />
-      <BottomBar className="items-start gap-0 bg-black px-1">
-        {toolbarActions.map((action) => (
-          <ToolbarButton key={action.label} {...action} />
-        ))}
-      </BottomBar>
     </>
   );
 }

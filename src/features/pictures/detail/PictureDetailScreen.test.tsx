@@ -53,6 +53,16 @@ test('a swipe before the first picture stays on it', async () => {
   expect(screen.getByText('1 of 3')).toBeOnTheScreen();
 });
 
+test('a tap on the picture hides its details', async () => {
+  await openPicture(/Jun 30/);
+
+  act(() => fireGestureHandler(getByGestureTestId('singleTap')));
+  await settleApp();
+
+  expect(screen.getByText('1 of 3')).toBeOnTheScreen();
+  expect(screen.queryByText('June 30, 2020 at 12:00 PM')).toBeNull();
+});
+
 test('a thumbnail of the strip shows its picture', async () => {
   await openPicture(/Jun 30/);
 

@@ -41,7 +41,6 @@ export function PictureImage({ picture, isOriginalShown }: PictureImageProps) {
       accessible
       role="img"
       aria-label={formatPictureLabel(picture.scientificName)}
-      pointerEvents="none"
       className="flex-1 items-center justify-center"
     >
       <Image

@@ -1,10 +1,13 @@
 import {
+  useCompetingGestures,
+  useExclusiveGestures,
   usePanGesture,
   usePinchGesture,
   useSimultaneousGestures,
   useTapGesture,
 } from 'react-native-gesture-handler';
 import { type SharedValue, withSpring } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 import { BACK_GESTURE_WIDTH, VIEWER_SPRING } from '@/features/pictures/detail/viewerConstants';
 import {
   clampTranslation,
@@ -16,10 +19,15 @@ import {
 } from '@/features/pictures/detail/zoomGeometry';
 
 const DOUBLE_TAP_SCALE = 2.5;
+const DOUBLE_TAP_TIMEOUT_MS = 280;
 const MAX_TAP_DISTANCE = 24;
 
-/** Pinch, double tap, and panning of a zoomed picture. The callbacks are worklets. */
-export function useZoomGesture(zoom: SharedValue<Zoom>, bounds: ZoomBounds) {
+/** Pinch, single and double tap, and panning of a zoomed picture. The callbacks are worklets. */
+export function useZoomGesture(
+  zoom: SharedValue<Zoom>,
+  bounds: ZoomBounds,
+  onSingleTap: () => void
+) {
   const pinch = usePinchGesture({
     onUpdate: ({ scaleChange, focalX, focalY }) => {
       zoom.set(scaleAtPoint(zoom.get(), scaleChange, { x: focalX, y: focalY }, bounds));
@@ -36,8 +44,8 @@ export function useZoomGesture(zoom: SharedValue<Zoom>, bounds: ZoomBounds) {
   });
 
   const doubleTap = useTapGesture({
-    testID: 'doubleTap',
     numberOfTaps: 2,
+    maxDelay: DOUBLE_TAP_TIMEOUT_MS,
     maxDistance: MAX_TAP_DISTANCE,
     onActivate: ({ x, y }) => {
       const target = isZoomedIn(zoom.get())
@@ -47,5 +55,15 @@ export function useZoomGesture(zoom: SharedValue<Zoom>, bounds: ZoomBounds) {
     },
   });
 
-  return useSimultaneousGestures(pinch, pan, doubleTap);
+  const singleTap = useTapGesture({
+    testID: 'singleTap',
+    maxDistance: MAX_TAP_DISTANCE,
+    onActivate: () => scheduleOnRN(onSingleTap),
+  });
+
+  // A touch that pinches or pans is not also a tap.
+  return useCompetingGestures(
+    useSimultaneousGestures(pinch, pan),
+    useExclusiveGestures(doubleTap, singleTap)
+  );
 }

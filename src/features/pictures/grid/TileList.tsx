@@ -64,7 +64,8 @@ export function TileList({
       extraData={JSON.stringify(sequence)}
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.kind}
-      estimatedItemSize={cellSize}
+      // Up to half of the rows are short headers.
+      estimatedItemSize={cellSize / 2}
       onEndReached={pictures.loadNextPage}
       onEndReachedThreshold={2}
       contentContainerStyle={{ paddingBottom: FLOATING_BUTTON_CLEARANCE }}

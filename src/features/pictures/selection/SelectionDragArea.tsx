@@ -7,7 +7,7 @@ import type { PictureSelection } from '@/features/pictures/selection/PictureSele
 import { createSelectionDrag, type DragTarget } from '@/features/pictures/selection/SelectionDrag';
 
 /** A touch that first moves this far sideways selects. One that first moves vertically scrolls. */
-const TOUCH_SLOP = 12;
+const TOUCH_SLOP = 10;
 
 interface SelectionDragAreaProps {
   selection: PictureSelection;

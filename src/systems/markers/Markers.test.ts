@@ -42,6 +42,23 @@ test('a marker that becomes a sighting adds its plant to the list as seen', asyn
   expect(await getPlantListDetails(database, list.id)).toMatchObject({ seenPlantCount: 1 });
 });
 
+test.each([
+  ['Lilium parviflorum', 'Lilium columbianum'],
+  ['Seep', 'Seep'],
+])('renaming its plant turns the title "%s" into "%s"', async (title, expectedTitle) => {
+  const { database, list } = await createLabelledMarker();
+  const entry = await findOrCreateEntry(database, { scientificName: 'Lilium parviflorum' });
+  const marker = await createTestMarker(database, list.id, { title, entryId: entry.id });
+
+  await database.runTransaction((transaction) =>
+    transaction.executeStatement(
+      "UPDATE dictionaryEntries SET scientificName = 'Lilium columbianum'"
+    )
+  );
+
+  expect(await getMarkerDetails(database, marker.id)).toMatchObject({ title: expectedTitle });
+});
+
 test('markers are listed newest first, and undated ones last', async () => {
   const { database, list } = await createLabelledMarker();
   await createTestMarker(database, list.id, { title: 'Undated', observedAt: null });

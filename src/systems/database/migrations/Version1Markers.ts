@@ -43,4 +43,9 @@ export const MARKER_SCHEMA = [
     ${buildCountUpdate('old')}
     ${buildCountUpdate('new')}
   END`,
+  `CREATE TRIGGER renameMarkersWithEntry AFTER UPDATE OF scientificName ON dictionaryEntries
+   WHEN new.scientificName <> old.scientificName BEGIN
+    UPDATE markers SET title = new.scientificName
+    WHERE entryId = new.id AND title = old.scientificName;
+  END`,
 ];

@@ -1,4 +1,5 @@
-declare function print(text: string): void;
+/** A global of hermes-engine-cli. */
+declare const print: (text: string) => void;
 
 /** Ends a script on Hermes by printing its outcome for `runOnHermes`. */
 export function printResult(pendingResult: Promise<unknown>): void {

@@ -15,7 +15,7 @@ import {
 import { readTableDraft } from '@/systems/import/table/TableDraft';
 import type { RowFormat } from '@/systems/import/table/TableRecords';
 import { capitalizeFirstLetter, formatCount } from '@/utils/formatText';
-import { memoizeByText } from '@/utils/memoizeByText';
+import { memoizeByKey } from '@/utils/memoizeByKey';
 
 /** iDigBio's processed table has one cell for both: {"lat": 35.99, "lon": -83.93}. */
 const GEO_POINT_PATTERNS = { lat: /"lat": *([^,}]*)/, lon: /"lon": *([^,}]*)/ };
@@ -63,11 +63,13 @@ function readNameWithLowerCaseEpithet(cells: CellReader): string {
 
 /** A download repeats each taxon many times, so its text is validated once for each file. */
 export function createHerbariumRowFormat(): RowFormat {
-  const getName = memoizeByText((name) => parseScientificName(normalizeScientificName(name)));
-  const getFamily = memoizeByText((family) =>
+  const getName = memoizeByKey((name: string) =>
+    parseScientificName(normalizeScientificName(name))
+  );
+  const getFamily = memoizeByKey((family: string) =>
     parseFamily(capitalizeFirstLetter(family.toLowerCase()))
   );
-  const getCommonNames = memoizeByText(parseCommonNames);
+  const getCommonNames = memoizeByKey(parseCommonNames);
   return {
     missingValue: 'NA',
     readName: (cells) => getName(readNameWithLowerCaseEpithet(cells)),

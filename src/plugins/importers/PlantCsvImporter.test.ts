@@ -55,6 +55,16 @@ test('commas separate common names only in a cell too long for one name', async 
   ]);
 });
 
+test('a huge cell of common names fails only its row', async () => {
+  const draft = await readRows(
+    'Species,Common name',
+    'Poa,bluegrass',
+    `Acer,${'a;'.repeat(60_000)}`
+  );
+
+  expect(draft).toMatchObject({ rowsOk: 1, errors: [{ row: 3 }] });
+});
+
 test('removes the apostrophe that guards an exported cell', async () => {
   const draft = await readRows('scientific_name,notes', "Acer,'-15 °C");
 

@@ -1,6 +1,8 @@
 import type { Timestamp } from '@/types/Models';
+import { memoizeByKey } from '@/utils/memoizeByKey';
 
 const MONTH_NAMES = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
+const MILLISECONDS_PER_DAY = 86_400_000;
 /** No herbarium is older. Portals write an unknown year as 0 or 9999. */
 const MIN_YEAR = 1500;
 const MAX_YEAR = 2999;
@@ -19,15 +21,22 @@ function parseMonth(month: string): number {
   return Number(month) || MONTH_NAMES.indexOf(month.slice(0, 3).toLowerCase()) + 1;
 }
 
-/** Returns local noon, which is the same day in most time zones, or null for no such day. */
-function createTimestamp(year = '', month = '', day = ''): Timestamp | null {
-  const yearNumber = Number(year);
-  const monthIndex = parseMonth(month) - 1;
-  if (!(yearNumber >= MIN_YEAR && yearNumber <= MAX_YEAR)) {
+/** Cached, because a conversion from local time costs Hermes more than the rest of a row. */
+const getFirstNoonOfMonth = memoizeByKey((monthsSinceYearZero: number) =>
+  new Date(Math.floor(monthsSinceYearZero / 12), monthsSinceYearZero % 12, 1, 12).getTime()
+);
+
+/** Returns about local noon, which is the same day in most time zones, or null for no such day. */
+function createTimestamp(yearText = '', monthText = '', dayText = ''): Timestamp | null {
+  const year = Number(yearText);
+  const monthIndex = parseMonth(monthText) - 1;
+  const day = Number(dayText);
+  const utcDate = new Date(Date.UTC(year, monthIndex, day));
+  const isValidDay = utcDate.getUTCMonth() === monthIndex && utcDate.getUTCDate() === day;
+  if (!isValidDay || year < MIN_YEAR || year > MAX_YEAR) {
     return null;
   }
-  const date = new Date(yearNumber, monthIndex, Number(day), 12);
-  return date.getMonth() === monthIndex && Number(day) <= 31 ? date.getTime() : null;
+  return getFirstNoonOfMonth(year * 12 + monthIndex) + (day - 1) * MILLISECONDS_PER_DAY;
 }
 
 /** 22/5/2000 and 5/22/2000 each have one reading. 3/9/1995 has two, so it is unknown. */

@@ -5,7 +5,7 @@ import type { DraftMarker, ImportDraft } from '@/systems/import/ImportDraft';
 import { InvalidRowError } from '@/systems/import/ImportErrors';
 import { MAX_LONG_TEXT_LENGTH } from '@/systems/validation/TextSchemas';
 import { formatNumber } from '@/utils/formatText';
-import { memoizeByText } from '@/utils/memoizeByText';
+import { memoizeByKey } from '@/utils/memoizeByKey';
 
 export type Sighting = Pick<
   DraftMarker,
@@ -52,6 +52,7 @@ function buildEntry({ scientificName, commonNames, family, description }: PlantG
   });
 }
 
+/** Copies each field, which on Hermes is several times faster than a spread. */
 function buildMarker(group: PlantGroup, sighting: Sighting): DraftMarker {
   return {
     kind: 'sighting',
@@ -59,7 +60,13 @@ function buildMarker(group: PlantGroup, sighting: Sighting): DraftMarker {
     entryIndex: group.entryIndex,
     pictureIndex: null,
     placeLabel: null,
-    ...sighting,
+    lat: sighting.lat,
+    lon: sighting.lon,
+    notes: sighting.notes,
+    accuracyM: sighting.accuracyM,
+    elevationM: sighting.elevationM,
+    visibility: sighting.visibility,
+    observedAt: sighting.observedAt,
   };
 }
 
@@ -67,7 +74,7 @@ function buildMarker(group: PlantGroup, sighting: Sighting): DraftMarker {
 export class DraftBuilder {
   private readonly groups = new Map<string, PlantGroup>();
   private readonly markers: DraftMarker[] = [];
-  private readonly getGroup = memoizeByText((name) => this.findOrCreateGroup(name));
+  private readonly getGroup = memoizeByKey((name: string) => this.findOrCreateGroup(name));
 
   addRow(scientificName: string, details: RowDetails): void {
     const group = this.getGroup(scientificName);

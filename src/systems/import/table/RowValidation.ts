@@ -34,7 +34,7 @@ function splitOverlongName(name: string): string[] {
 
 /** Splits a cell at its semicolons. Throws `InvalidRowError` when a name is too long. */
 export function parseCommonNames(cell: string): string[] {
-  return splitCommonNames(cell)
+  return splitCommonNames(parseLongText(cell) ?? '')
     .flatMap(splitOverlongName)
     .map((name) => parseField(dictionaryEntrySchema.shape.commonNames.unwrap().element, name));
 }

@@ -21,6 +21,7 @@ test.each([
   ['blank rows', `\n,,,\n${CLEAN_CSV}\n , ,,\n`],
   ['a title', `Ridge walk, June; second visit\n\n${CLEAN_CSV}`],
   ['a title that is a known header', `Species\n${CLEAN_CSV}`],
+  ['a repeated header', CLEAN_CSV.replace('Iso', 'scientific_name,notes,lat,lon\nIso')],
   ['a code fence', `\`\`\`csv\n${CLEAN_CSV}\`\`\`\n`],
   ['a stray NUL', CLEAN_CSV.replace('Tall', 'Ta\0ll')],
   [

@@ -62,7 +62,7 @@ function getLayout(text: string, nameColumn?: NameColumnChoice): TableLayout {
     };
   }
   if (nameColumn) {
-    const header = { ...layout.header, rowNumber: 0 };
+    const header = { rowNumber: 0, cells: layout.header.cells.map(() => '') };
     return { ...layout, header, columns: { scientificName: nameColumn.index } };
   }
   if (!hasNameColumn(layout.columns)) {

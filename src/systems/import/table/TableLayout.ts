@@ -6,6 +6,7 @@ import { type ColumnIndexes, findColumns, hasNameColumn } from '@/systems/import
 export const LAYOUT_SAMPLE_LENGTH = 32_768;
 const SAMPLE_ROW_COUNT = 30;
 const EXAMPLE_COUNT = 3;
+const MAX_PREVIEW_COLUMN_COUNT = 300;
 const DELIMITERS = [',', ';', '\t', '|'];
 const RULE_PATTERN = /^[-=_`]{3,}$/;
 
@@ -107,6 +108,7 @@ export function listColumnPreviews(text: string, layout: TableLayout): ColumnPre
   const { rows } = readSample(text, layout.delimiter);
   const dataRows = rows.filter((row) => row.rowNumber > layout.header.rowNumber);
   return layout.header.cells
+    .slice(0, MAX_PREVIEW_COLUMN_COUNT)
     .map((header, index) => {
       const values = dataRows.map((row) => row.cells[index]?.trim() ?? '').filter(Boolean);
       return {

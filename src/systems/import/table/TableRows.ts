@@ -42,6 +42,11 @@ function parseSlice(text: string, start: number, minLength: number, config: Papa
   return { cellRows: complete.data, end: start + complete.meta.cursor - 1 };
 }
 
+/** Files that were joined together repeat their header. */
+function isDataRow(cells: string[], header: TableRow): boolean {
+  return !isBlankRow(cells) && cells.some((cell, index) => cell !== header.cells[index]);
+}
+
 /**
  * Returns the non-blank rows below the header. `text` must have LF line endings.
  * Rejects as soon as it reaches an unclosed quote or more than `MAX_ROW_COUNT` rows.
@@ -67,7 +72,7 @@ export async function parseRows(
     }
     for (const cells of cellRows) {
       rowNumber += 1;
-      if (rowNumber > layout.header.rowNumber && !isBlankRow(cells)) {
+      if (rowNumber > layout.header.rowNumber && isDataRow(cells, layout.header)) {
         rows.push({ rowNumber, cells });
       }
     }

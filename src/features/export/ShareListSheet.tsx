@@ -41,8 +41,8 @@ export function ShareListSheet({ list, onShare }: ShareListSheetProps) {
 
   const isPackage = format !== 'csv';
   const variant = isPackage ? preview?.[format] : undefined;
-  const { sensitivePictureCount = 0, missingPictureCount = 0 } = (isPackage && preview) || {};
-  const withheldLocationCount = includeLocations ? sensitivePictureCount : 0;
+  const { sensitivePictureCount = 0, missingPictureCount = 0 } = preview ?? {};
+  const withheldLocationCount = isPackage && includeLocations ? sensitivePictureCount : 0;
   const selectFormat = (nextFormat: ShareFormat) => format$.set(nextFormat);
 
   const footer = variant?.isOversized ? (
@@ -83,7 +83,7 @@ export function ShareListSheet({ list, onShare }: ShareListSheetProps) {
           />
         </MenuGroup>
       )}
-      {missingPictureCount > 0 && (
+      {isPackage && missingPictureCount > 0 && (
         <Notice
           tone="warning"
           icon={ImageOff}

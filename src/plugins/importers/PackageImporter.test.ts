@@ -165,6 +165,7 @@ test.each([
     'a day that does not exist',
     ({ pictures }) => Object.assign(pictures[0], { takenDay: '2026-02-30' }),
   ],
+  ['overlong notes', ({ plants }) => Object.assign(plants[0], { notes: 'a'.repeat(100_001) })],
   ['an empty list name', ({ list }) => Object.assign(list, { name: ' ' })],
   ['a plant without its entry', ({ entries }) => entries.pop()],
   ['a repeated plant', ({ plants }) => plants.push(plants[0])],

@@ -16,6 +16,7 @@ test.each([
   [100, '100'],
   [-121.7017, '-121.7017'],
   [1e-7, '0.0000001'],
+  [1e21, '1000000000000000000000'],
 ])('%d is formatted as %s', (value, expectedText) => {
   expect(formatDecimal(value)).toBe(expectedText);
 });

@@ -23,8 +23,11 @@ export function escapeMarkup(text: string): string {
     .replace(/[&<>"]/g, (character) => MARKUP_ENTITIES[character] ?? character);
 }
 
-/** Formats a number without trailing zeros, and without the exponent that `String` gives 1e-7. */
+/** Formats a number without trailing zeros or an exponent, which xsd:decimal forbids. */
 export function formatDecimal(value: number): string {
+  if (Number.isInteger(value)) {
+    return BigInt(value).toString();
+  }
   return value.toFixed(DECIMAL_PLACE_COUNT).replace(/\.?0+$/, '');
 }
 

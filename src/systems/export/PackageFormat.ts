@@ -2,6 +2,7 @@ import { z } from 'zod';
 import type { dictionaryEntrySchema } from '@/systems/dictionary/DictionaryEntrySchema';
 import { plantListSchema } from '@/systems/lists/PlantListSchema';
 import { latitudeSchema, longitudeSchema, markerSchema } from '@/systems/markers/MarkerSchema';
+import { createOptionalTextSchema, MAX_LONG_TEXT_LENGTH } from '@/systems/validation/TextSchemas';
 
 export const PACKAGE_FORMAT = 'florula-list';
 export const PACKAGE_VERSION = 1;
@@ -15,8 +16,7 @@ function createNullableSchema<Schema extends z.ZodType>(schema: Schema) {
   return schema.nullable().default(null);
 }
 
-/** Bounded by the manifest's size only, since imports can join notes past the editors' limit. */
-const textSchema = createNullableSchema(z.string());
+const textSchema = createOptionalTextSchema(MAX_LONG_TEXT_LENGTH);
 const timestampSchema = z.iso.datetime().transform(Date.parse);
 
 export const headerSchema = z.object({

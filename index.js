@@ -1,19 +1,20 @@
 import 'react-native-get-random-values';
 import './global.css';
-import { useState } from 'react';
 import { AppRegistry } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { App } from '@/App';
-import { setNativeAppearance } from '@/native-modules/AppearanceAdapter';
 import { createNativeServices } from '@/native-modules/NativeServices';
+import { memoizeByKey } from '@/utils/memoizeByKey';
 import { name as appName } from './app.json';
+
+// One instance per process, although Android mounts Root again when it recreates the activity.
+const getServices = memoizeByKey((hasMapsKey) => createNativeServices({ hasMapsKey }));
 
 /** The native projects pass `hasMapsKey` as an initial prop. */
 function Root({ hasMapsKey }) {
-  const [services] = useState(() => createNativeServices({ hasMapsKey }));
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-      <App services={services} onAppearanceChange={setNativeAppearance} />
+      <App services={getServices(hasMapsKey)} />
     </SafeAreaProvider>
   );
 }

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { takeLoggedErrors } from 'test/helpers/loggedErrors';
-import { pressButton, renderApp } from 'test/helpers/renderApp';
-import { createTestContext } from 'test/helpers/testDevice';
+import { advanceTime, pressButton, renderApp } from 'test/helpers/renderApp';
+import { createTestContext, listFilePaths } from 'test/helpers/testDevice';
 import { createTestPicture } from 'test/helpers/testRecords';
 import { createPlantList } from '@/systems/lists/PlantLists';
 
@@ -40,4 +40,21 @@ test('a database from a newer version asks for an update', async () => {
 
   expect(takeLoggedErrors()).toEqual([expect.stringContaining('got 99')]);
   expect(screen.getByRole('heading', { name: 'Update Florula' })).toBeOnTheScreen();
+});
+
+test('a capture in progress is saved once when Android recreates the activity', async () => {
+  const device = await renderApp();
+  const { capturePhoto } = device.services.camera;
+  jest.spyOn(device.services.camera, 'capturePhoto').mockImplementation(async () => {
+    const result = await capturePhoto();
+    return new Promise((resolve) => setTimeout(resolve, 5000, result));
+  });
+  await pressButton('Camera');
+
+  screen.unmount();
+  await renderApp(device);
+  await advanceTime(5000);
+
+  expect(screen.getByText('1 picture to file')).toBeOnTheScreen();
+  expect(listFilePaths(device, '/documents/pictures')).toHaveLength(1);
 });

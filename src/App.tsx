@@ -8,26 +8,19 @@ import { useEntitlementSync } from '@/features/upgrade/useEntitlementSync';
 import { RuntimeContext } from '@/hooks/useRuntime';
 import { useStartup } from '@/hooks/useStartup';
 import { AppNavigation } from '@/navigation/AppNavigation';
-import type { Settings } from '@/settings/SettingsStore';
 import { ThemeProvider } from '@/theme/ThemeProvider';
 import type { Services } from '@/types/Services';
 
-interface AppProps {
-  services: Services;
-  /** Lets the entry point apply the Appearance setting to views that React does not draw. */
-  onAppearanceChange?(appearance: Settings['appearance']): void;
-}
-
 /** The entry point provides `services` and, around this component, the safe area. */
-export function App({ services, onAppearanceChange }: AppProps) {
+export function App({ services }: { services: Services }) {
   const { runtime, failure, retryStartup } = useStartup(services);
   const systemColorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const appearance = useValue(() => runtime?.settings$.appearance.get() ?? 'system');
   useEntitlementSync(runtime);
 
   useEffect(() => {
-    onAppearanceChange?.(appearance);
-  }, [appearance, onAppearanceChange]);
+    services.setAppearance(appearance);
+  }, [appearance, services]);
 
   return (
     <GestureHandlerRootView style={{ flex: 1 }}>

@@ -41,6 +41,8 @@ export function createFakeServices(host: FakeHost, device$: Observable<DeviceSta
     shareSheet: createFakeShareSheet(host, files),
     printer: { printHtml: async (html) => host.printPage(html) },
     billing: createFakeBilling(host, device$),
+    // The fake phone has no system dialogs.
+    setAppearance: () => undefined,
     reverseGeocode,
     MapView: null,
     DatePicker: () => null,

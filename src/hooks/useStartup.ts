@@ -37,6 +37,18 @@ async function createRuntime(services: Services): Promise<Runtime> {
   return { ...context, settings$, overlays };
 }
 
+/**
+ * Android mounts the app again, in the same process, when it recreates the activity. A second
+ * startup would treat the first one's capture or import in progress as interrupted.
+ */
+const runtimesByServices = new WeakMap<Services, Promise<Runtime>>();
+
+function getRuntime(services: Services): Promise<Runtime> {
+  const runtime = runtimesByServices.get(services) ?? createRuntime(services);
+  runtimesByServices.set(services, runtime);
+  return runtime;
+}
+
 /** Builds the `Runtime`. While it loads, neither `runtime` nor `failure` is set. */
 export function useStartup(services: Services): StartupState & { retryStartup(): void } {
   const [state, setState] = useState<StartupState>({});
@@ -44,8 +56,9 @@ export function useStartup(services: Services): StartupState & { retryStartup():
   const runStartup = useCallback(async () => {
     setState({});
     try {
-      setState({ runtime: await createRuntime(services) });
+      setState({ runtime: await getRuntime(services) });
     } catch (error) {
+      runtimesByServices.delete(services);
       logError('createRuntime', error);
       setState({ failure: { error } });
     }

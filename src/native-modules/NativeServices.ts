@@ -1,5 +1,6 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { v4 as generateUuid } from 'uuid';
+import { setNativeAppearance } from '@/native-modules/AppearanceAdapter';
 import { createBillingAdapter } from '@/native-modules/BillingAdapter';
 import { createCameraAdapter } from '@/native-modules/CameraAdapter';
 import { DatePickerAdapter } from '@/native-modules/DatePickerAdapter';
@@ -38,6 +39,7 @@ export function createNativeServices({ hasMapsKey }: { hasMapsKey: boolean }): S
     shareSheet: createShareSheetAdapter(),
     printer: createPrinterAdapter(),
     billing: createBillingAdapter(),
+    setAppearance: setNativeAppearance,
     reverseGeocode,
     MapView: hasMapsKey ? MapViewAdapter : null,
     DatePicker: DatePickerAdapter,

@@ -35,6 +35,8 @@ export interface Services {
   shareSheet: ShareSheet;
   printer: Printer;
   billing: Billing;
+  /** Applies the Appearance setting to system dialogs and other views that React does not draw. */
+  setAppearance(appearance: 'system' | 'light' | 'dark'): void;
   reverseGeocode(lat: number, lon: number): Promise<string | null>;
   /** Null in a build without a Maps key, in which mounting the Google map would crash. */
   MapView: ComponentType<MapViewProps> | null;

@@ -39,8 +39,10 @@ export async function renderApp(device = createTestDevice()) {
   return device;
 }
 
+/** Launches the app as a new process would, with a new `Services` object. */
 export function restartApp(device) {
   screen.unmount();
+  device.services = { ...device.services };
   return renderApp(device);
 }
 

@@ -4,22 +4,31 @@ import { BackButton } from '@/components/BackButton';
 import { BAR_MAX_FONT_SCALE } from '@/components/ToolbarButton';
 
 export const NAVIGATION_BAR_HEIGHT = 56;
+/** A 44 pt button and its gap. */
+const BUTTON_PITCH = 52;
 
 interface NavigationBarProps {
   title?: string;
   /** Defaults to a Back button. */
   leading?: ReactNode;
   trailing?: ReactNode;
+  /** The number of round buttons in `trailing`, for which a long title leaves room. */
+  trailingButtonCount?: number;
 }
 
-export function NavigationBar({ title, leading = <BackButton />, trailing }: NavigationBarProps) {
+export function NavigationBar({
+  title,
+  leading = <BackButton />,
+  trailing,
+  trailingButtonCount = 1,
+}: NavigationBarProps) {
   return (
     <View
       pointerEvents="box-none"
       className="flex-row items-center gap-2 px-4"
       style={{ height: NAVIGATION_BAR_HEIGHT }}
     >
-      <View pointerEvents="box-none" className="min-w-24 flex-1 flex-row">
+      <View pointerEvents="box-none" className="min-w-11 flex-1 flex-row">
         {leading}
       </View>
       {title !== undefined && (
@@ -32,7 +41,11 @@ export function NavigationBar({ title, leading = <BackButton />, trailing }: Nav
           {title}
         </Text>
       )}
-      <View pointerEvents="box-none" className="min-w-24 flex-1 flex-row justify-end gap-2">
+      <View
+        pointerEvents="box-none"
+        className="flex-1 flex-row justify-end gap-2"
+        style={{ minWidth: trailingButtonCount * BUTTON_PITCH }}
+      >
         {trailing}
       </View>
     </View>

@@ -7,6 +7,8 @@ const VIEWPORTS = [
   { width: 320, height: 568 },
   { width: 390, height: 844 },
 ];
+/** The browser reports no font scale, so a narrower width selects the compact layouts instead. */
+const LARGE_TEXT_VIEWPORT = { width: 359, height: 780 };
 const AXE_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'];
 const IDLE_DURATION_MS = 150;
 const MAX_WAIT_MS = 3000;
@@ -17,6 +19,7 @@ const LARGE_TEXT_CSS = `
   #root .text-sm { font-size: 28px; line-height: 40px }
   #root :is(.text-base, input, textarea) { font-size: 32px; line-height: 44px }
   #root .text-xl { font-size: 40px; line-height: 52px }
+  #root .text-2xl { font-size: 48px; line-height: 60px }
   #root .text-3xl { font-size: 39px; line-height: 47px }
   #root [role=tab] .text-xs { font-size: 16px; line-height: 21px }`;
 
@@ -63,9 +66,11 @@ async function saveScreenshots(page, name) {
       await saveScreenshot(page, `${colorScheme}-${viewport.width}`, name);
     }
   }
+  await page.setViewportSize(LARGE_TEXT_VIEWPORT);
   const styleElement = await page.addStyleTag({ content: LARGE_TEXT_CSS });
   await saveScreenshot(page, 'large-text', name);
   await styleElement.evaluate((element) => element.remove());
+  await page.setViewportSize(VIEWPORTS.at(-1));
 }
 
 /** Runs axe on the current screen in both themes. `npm run screenshots` captures it instead. */

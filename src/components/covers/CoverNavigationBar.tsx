@@ -41,6 +41,7 @@ export function CoverNavigationBar({ title, isCoverVisible, actions }: CoverNavi
       <NavigationBar
         title={isCoverVisible ? undefined : title}
         leading={<BackButton variant={variant} />}
+        trailingButtonCount={actions.length}
         trailing={actions.map((action) => (
           <IconButton key={action.label} {...action} variant={variant} />
         ))}

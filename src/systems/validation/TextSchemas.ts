@@ -7,10 +7,12 @@ function formatLengthMessage(maxLength: number): string {
   return `Use at most ${formatNumber(maxLength)} characters.`;
 }
 
+/** SQLite's text functions stop at a NUL character. */
+const textSchema = z.string().overwrite((text) => text.replaceAll('\0', ''));
+
 /** One line of required text, with its whitespace collapsed. */
 export function createRequiredTextSchema(maxLength: number, emptyMessage: string) {
-  return z
-    .string()
+  return textSchema
     .overwrite(collapseWhitespace)
     .min(1, emptyMessage)
     .max(maxLength, formatLengthMessage(maxLength));
@@ -18,8 +20,7 @@ export function createRequiredTextSchema(maxLength: number, emptyMessage: string
 
 /** Trimmed text. Blank and missing values become null. */
 export function createOptionalTextSchema(maxLength: number) {
-  return z
-    .string()
+  return textSchema
     .trim()
     .max(maxLength, formatLengthMessage(maxLength))
     .nullish()

@@ -17,6 +17,7 @@ export const deviceStateSchema = z.object({
   network: z.enum(['online', 'offline']).default('online').describe('Network'),
   disk: z.enum(['free', 'full']).default('free').describe('Disk'),
   mapsKey: z.enum(['present', 'missing']).default('present').describe('Maps key'),
+  mapsApps: z.enum(['standard', 'all', 'none']).default('standard').describe('Maps apps'),
   purchase: z
     .enum(['success', 'slow', 'cancelled', 'pending', 'unavailable', 'owned', 'approved'])
     .default('success')

@@ -10,6 +10,7 @@ import { createFakeFileSystem } from './FakeFileSystem';
 import type { FakeHost } from './FakeHost';
 import { createFakeImageEditor } from './FakeImageEditor';
 import { createFakeIncomingFiles } from './FakeIncomingFiles';
+import { createFakeLinks } from './FakeLinks';
 import { createFakeLocation } from './FakeLocation';
 import { createFakePhotoPicker } from './FakePhotoPicker';
 import { createFakeShareSheet } from './FakeShareSheet';
@@ -29,11 +30,7 @@ export function createFakeServices(host: FakeHost, device$: Observable<DeviceSta
       isOnline: () => device$.network.peek() === 'online',
       subscribeToChanges: (listener) => device$.network.onChange(listener),
     },
-    links: {
-      openUrl: async (url) => host.openUrl(url),
-      canOpenUrl: async (url) => url.startsWith('https:'),
-      openAppSettings: async () => host.openAppSettings(),
-    },
+    links: createFakeLinks(host, device$),
     photoPicker: createFakePhotoPicker(host, files),
     deviceGallery: createFakeDeviceGallery(host, files, device$),
     documentPicker: createFakeDocumentPicker(host, files),

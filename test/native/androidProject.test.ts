@@ -1,3 +1,4 @@
+import { ANDROID_MAP_APPS } from '@/systems/markers/MapLinks';
 import { palettes } from '@/theme/palettes';
 import app from '../../app.json';
 import { codegenConfig } from '../../package.json';
@@ -38,6 +39,15 @@ test.each(['application/zip', 'text/csv'])('"Open with" accepts %s', (mimeType) 
   );
 
   expect(viewFilter.data).toEqual(expect.arrayContaining([{ scheme: 'content' }, { mimeType }]));
+});
+
+test('the manifest declares exactly the schemes that Open in maps queries', () => {
+  const expectedIntents = ANDROID_MAP_APPS.map(({ queryScheme }) => ({
+    action: [{ name: 'android.intent.action.VIEW' }],
+    data: [{ scheme: queryScheme }],
+  }));
+
+  expect(manifest.queries).toEqual([{ intent: expectedIntents }]);
 });
 
 test('the Maps key comes from a manifest placeholder', () => {

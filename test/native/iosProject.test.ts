@@ -1,6 +1,7 @@
 import { existsSync, readFileSync } from 'node:fs';
 import { basename, dirname } from 'node:path';
 import xcode from 'xcode';
+import { IOS_MAP_APPS } from '@/systems/markers/MapLinks';
 import app from '../../app.json';
 import { codegenConfig } from '../../package.json';
 import {
@@ -74,6 +75,12 @@ test('"Open with" receives copies of zip and CSV files', () => {
 
   expect(contentTypes).toEqual(['public.zip-archive', 'public.comma-separated-values-text']);
   expect(infoPlist.LSSupportsOpeningDocumentsInPlace).toBe(false);
+});
+
+test('Info.plist declares exactly the schemes that Open in maps queries', () => {
+  const expectedSchemes = IOS_MAP_APPS.map(({ queryScheme }) => queryScheme);
+
+  expect(infoPlist.LSApplicationQueriesSchemes).toEqual(expectedSchemes);
 });
 
 test('the Maps key comes from a build setting', () => {

@@ -1,39 +1,42 @@
 import Globe from 'lucide-react-native/icons/globe';
 import MapIcon from 'lucide-react-native/icons/map';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { Platform } from 'react-native';
+import type { MenuItem } from '@/components/menus/MenuRow';
 import { useMenu } from '@/components/overlays/useMenu';
+import { useAction } from '@/hooks/useAction';
+import { useOpenWebsite } from '@/hooks/useOpenWebsite';
 import { useOverlays, useServices } from '@/hooks/useRuntime';
-import { buildMapLinks, type MapLink } from '@/systems/markers/MapLinks';
+import { getMapLinks, type MapLink } from '@/systems/markers/MapLinks';
 import type { Coordinates } from '@/types/Models';
 import { logError } from '@/utils/logError';
 
-/** Returns a function that offers a choice of maps apps for a location. */
+/** Returns a function that offers the installed maps apps, then map websites, for a location. */
 export function useOpenInMaps(): (coordinates: Coordinates) => Promise<void> {
-  const { links, network } = useServices();
+  const { links } = useServices();
   const { showBanner } = useOverlays();
   const showMenu = useMenu();
+  const openWebsite = useOpenWebsite('Connect to the internet to open this map.');
 
-  async function openLink({ appName, url, isWebsite }: MapLink) {
-    if (isWebsite && !network.isOnline()) {
-      const detail = `${appName} needs a connection.`;
-      showBanner({ tone: 'warning', icon: WifiOff, title: 'Offline', detail });
-      return;
-    }
+  async function openApp({ appName, url }: MapLink) {
     try {
       await links.openUrl(url);
     } catch (error) {
       logError('openUrl', error);
-      showBanner({ tone: 'warning', title: 'No app opened the map', detail: 'Try another one.' });
+      showBanner({ tone: 'warning', title: `${appName} didn’t open`, detail: 'Try another map.' });
     }
   }
 
-  return function openInMaps(coordinates) {
-    const items = buildMapLinks(coordinates, Platform.OS).map((link) => ({
-      icon: link.isWebsite ? Globe : MapIcon,
-      label: link.appName,
-      onPress: () => openLink(link),
-    }));
-    return showMenu('Open in maps', [items]);
-  };
+  function createMenuItem(link: MapLink): MenuItem {
+    return link.isWebsite
+      ? { icon: Globe, label: link.appName, value: 'Website', onPress: () => openWebsite(link.url) }
+      : { icon: MapIcon, label: link.appName, onPress: () => openApp(link) };
+  }
+
+  return useAction(async (coordinates: Coordinates) => {
+    const mapLinks = await getMapLinks(links, coordinates, Platform.OS);
+    await showMenu('Open in maps', [
+      mapLinks.filter((link) => !link.isWebsite).map(createMenuItem),
+      mapLinks.filter((link) => link.isWebsite).map(createMenuItem),
+    ]);
+  });
 }

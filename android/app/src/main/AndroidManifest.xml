@@ -16,6 +16,26 @@
     <!-- The location permissions would otherwise hide the app from devices without a receiver. -->
     <uses-feature android:name="android.hardware.location" android:required="false" />
 
+    <!-- The maps apps that "Open in maps" looks for. Android 11 and later hide any other. -->
+    <queries>
+      <intent>
+        <action android:name="android.intent.action.VIEW" />
+        <data android:scheme="google.streetview" />
+      </intent>
+      <intent>
+        <action android:name="android.intent.action.VIEW" />
+        <data android:scheme="om" />
+      </intent>
+      <intent>
+        <action android:name="android.intent.action.VIEW" />
+        <data android:scheme="osmand.geo" />
+      </intent>
+      <intent>
+        <action android:name="android.intent.action.VIEW" />
+        <data android:scheme="geo" />
+      </intent>
+    </queries>
+
     <application
       android:name=".MainApplication"
       android:label="@string/app_name"

@@ -49,12 +49,33 @@ test('the card opens the chosen maps app', async () => {
   ]);
 });
 
+test('a maps app that is not installed is not offered', async () => {
+  await renderMarkerView([{ title: 'Seep' }]);
+  await pressButton(/Seep/);
+
+  await pressButton('Open in maps');
+
+  expect(screen.getByRole('button', { name: 'Google Maps' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /Organic Maps/ })).not.toBeOnTheScreen();
+});
+
+test('offline, an installed maps app still opens', async () => {
+  const state = { network: 'offline', mapsApps: 'all' };
+  const { host } = await renderMarkerView([{ title: 'Seep' }], state);
+  await pressButton(/Seep/);
+
+  await pressButton('Open in maps');
+  await pressButton('Organic Maps');
+
+  expect(host.openedUrls).toEqual(['om://map?v=1&ll=45.700000,-121.700000']);
+});
+
 test('offline, a maps website is not opened', async () => {
   const { host } = await renderMarkerView([{ title: 'Seep' }], { network: 'offline' });
   await pressButton(/Seep/);
 
   await pressButton('Open in maps');
-  await pressButton('OpenStreetMap');
+  await pressButton(/^OpenStreetMap/);
 
   expect(screen.getByRole('alert')).toHaveTextContent(/^Offline/);
   expect(host.openedUrls).toEqual([]);

@@ -31,6 +31,15 @@ test('counts new and known plants', async () => {
   expect(screen.getByText('Known')).toBeOnTheScreen();
 });
 
+test('a plant can be looked up before it is imported', async () => {
+  const { host } = await openReview(PLANT_CSV);
+
+  await pressControl('link', 'Look up Acer rubrum');
+  await pressButton('Image search');
+
+  expect(host.openedUrls).toEqual([expect.stringContaining('Acer%20rubrum')]);
+});
+
 test('Confirm uses the edited list name and keeps markers Private', async () => {
   const device = await openReview(PLANT_CSV);
 

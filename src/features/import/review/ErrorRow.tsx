@@ -1,11 +1,12 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { Text, View } from 'react-native';
 import { IconTile } from '@/components/IconTile';
+import { ReviewRow } from '@/features/import/review/ReviewRow';
 import type { DraftError } from '@/systems/import/ImportDraft';
 
 export function ErrorRow({ error }: { error: DraftError }) {
   return (
-    <View accessible className="flex-row items-center gap-3 px-4 py-1.5">
+    <ReviewRow scientificName={error.scientificName}>
       <IconTile icon={CircleAlert} tone="danger" />
       <View className="flex-1">
         <Text numberOfLines={2} className="text-base font-medium leading-5 text-content">
@@ -16,6 +17,6 @@ export function ErrorRow({ error }: { error: DraftError }) {
         </Text>
         <Text className="text-sm text-content-muted">{error.message}</Text>
       </View>
-    </View>
+    </ReviewRow>
   );
 }

@@ -2,12 +2,15 @@ import Sprout from 'lucide-react-native/icons/sprout';
 import { Text, View } from 'react-native';
 import { Badge } from '@/components/Badge';
 import { IconTile } from '@/components/IconTile';
+import { ReviewRow } from '@/features/import/review/ReviewRow';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import type { PlantPreview } from '@/systems/import/DraftPreview';
 import { formatExcerpt } from '@/systems/import/table/CellExcerpts';
 import { formatCount, joinDetails } from '@/utils/formatText';
 
 export function PlantPreviewRow({ plant }: { plant: PlantPreview }) {
   const { entry, notes, markerCount, isNew } = plant;
+  const isCompact = useIsCompact();
   const detail = joinDetails(
     entry.commonNames.join(', '),
     entry.family,
@@ -15,8 +18,8 @@ export function PlantPreviewRow({ plant }: { plant: PlantPreview }) {
     notes && formatExcerpt(notes)
   );
   return (
-    <View accessible className="flex-row items-center gap-3 px-4 py-1.5">
-      <IconTile icon={Sprout} tone="neutral" />
+    <ReviewRow scientificName={entry.scientificName}>
+      {!isCompact && <IconTile icon={Sprout} tone="neutral" />}
       <View className="flex-1">
         <Text numberOfLines={3} className="text-base font-medium italic leading-5 text-content">
           {entry.scientificName}
@@ -28,6 +31,6 @@ export function PlantPreviewRow({ plant }: { plant: PlantPreview }) {
         )}
       </View>
       <Badge label={isNew ? 'New' : 'Known'} tone={isNew ? 'success' : 'neutral'} />
-    </View>
+    </ReviewRow>
   );
 }

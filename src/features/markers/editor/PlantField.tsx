@@ -8,6 +8,7 @@ import { ListRow } from '@/components/ListRow';
 import { SectionLabel } from '@/components/SectionLabel';
 import { Thumbnail } from '@/components/Thumbnail';
 import { usePlantChoice } from '@/features/dictionary/choice/usePlantChoice';
+import { PlantLinks } from '@/features/dictionary/links/PlantLinks';
 import type { MarkerFormApi } from '@/features/markers/editor/useMarkerForm';
 import { useAction } from '@/hooks/useAction';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
@@ -56,6 +57,11 @@ export function PlantField({ form, listId }: { form: MarkerFormApi; listId: stri
           />
         )}
       </View>
+      {plant && (
+        <View className="-mb-2 pt-0.5">
+          <PlantLinks scientificName={plant.scientificName} />
+        </View>
+      )}
     </View>
   );
 }

@@ -1,9 +1,10 @@
 import MapIcon from 'lucide-react-native/icons/map';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { BottomBar } from '@/components/BottomBar';
 import { Button } from '@/components/Button';
 import { NavigationBar } from '@/components/NavigationBar';
 import { Screen } from '@/components/Screen';
+import { PlantLinks } from '@/features/dictionary/links/PlantLinks';
 import { DestinationCard } from '@/features/markers/find/DestinationCard';
 import { LiveGuidance } from '@/features/markers/find/LiveGuidance';
 import { useOpenInMaps } from '@/features/markers/useOpenInMaps';
@@ -24,7 +25,12 @@ export function FindAgainScreen({ route }: ScreenProps<'FindAgain'>) {
         <>
           <ScrollView tabIndex={0} contentContainerClassName="gap-5 p-4">
             <LiveGuidance destination={destination} />
-            <DestinationCard destination={destination} />
+            <View className="gap-1">
+              <DestinationCard destination={destination} />
+              {destination.scientificName !== null && (
+                <PlantLinks scientificName={destination.scientificName} />
+              )}
+            </View>
           </ScrollView>
           <BottomBar>
             <Button

@@ -9,6 +9,7 @@ import { BottomBar } from '@/components/BottomBar';
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { SheetHandle } from '@/components/overlays/SheetHandle';
+import { PlantLinks } from '@/features/dictionary/links/PlantLinks';
 import { MarkerImage } from '@/features/markers/MarkerImage';
 import { MarkerSummary } from '@/features/markers/MarkerSummary';
 import { useFixLabel } from '@/features/markers/useFixLabel';
@@ -33,7 +34,7 @@ export function MarkerCard({ marker, onClose, onHeightChange }: MarkerCardProps)
   const isCompact = useIsCompact();
   const openInMaps = useOpenInMaps();
   const locationDetails = joinDetails(marker.placeLabel, useFixLabel(marker));
-  const { id: markerId, listId, notes } = marker;
+  const { id: markerId, listId, notes, scientificName } = marker;
   const mapsAction = { icon: MapIcon, label: 'Open in maps', onPress: () => openInMaps(marker) };
 
   return (
@@ -66,6 +67,11 @@ export function MarkerCard({ marker, onClose, onHeightChange }: MarkerCardProps)
             <Text numberOfLines={2} className="text-sm text-content">
               {notes}
             </Text>
+          )}
+          {scientificName !== null && (
+            <View className="-my-1">
+              <PlantLinks scientificName={scientificName} />
+            </View>
           )}
         </ScrollView>
         <BottomBar className="border-t-0 pt-3">

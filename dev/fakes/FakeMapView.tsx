@@ -10,7 +10,7 @@ import { useFakeMapCamera } from './map/useFakeMapCamera';
 
 /** Draws the app's pins in the Google map's projection. It loads no tiles. */
 export function FakeMapView(props: MapViewProps) {
-  const { label, pins, isInteractive, bottomInset = 0, onTilesLoad } = props;
+  const { label, pins, isInteractive, topInset = 0, bottomInset = 0, onTilesLoad } = props;
   const { camera, changeZoom, gestureProps } = useFakeMapCamera(props);
 
   useEffect(() => onTilesLoad(), [onTilesLoad]);
@@ -20,13 +20,17 @@ export function FakeMapView(props: MapViewProps) {
       <View {...gestureProps} role="img" aria-label={label} className="absolute inset-0">
         <ContourBackground camera={camera} />
       </View>
-      <View pointerEvents="box-none" className="flex-1" style={{ marginBottom: bottomInset }}>
+      <View
+        pointerEvents="box-none"
+        className="flex-1"
+        style={{ marginTop: topInset, marginBottom: bottomInset }}
+      >
         {pins.map((pin) => (
           <FakeMapPin key={pin.key} pin={pin} camera={camera} isInteractive={isInteractive} />
         ))}
       </View>
       {isInteractive && (
-        <View className="absolute right-4 top-2 gap-2">
+        <View className="absolute right-4 gap-2 pt-0.5" style={{ top: topInset }}>
           <IconButton icon={Plus} label="Zoom in" onPress={() => changeZoom(1)} />
           <IconButton icon={Minus} label="Zoom out" onPress={() => changeZoom(-1)} />
         </View>

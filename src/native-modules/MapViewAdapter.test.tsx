@@ -31,6 +31,12 @@ test('mounts the Google provider at the target camera', () => {
   expect(map.props).toMatchObject({ provider: 'google', initialCamera: NATIVE_CAMERA });
 });
 
+test('pads the map by the heights that other views cover', () => {
+  const map = renderMap({ topInset: 103, bottomInset: 220 });
+
+  expect(map).toHaveProp('mapPadding', { top: 103, right: 0, bottom: 220, left: 0 });
+});
+
 test('moves the camera only once the map is ready', () => {
   MapView.prototype.animateCamera = jest.fn();
   const map = renderMap();

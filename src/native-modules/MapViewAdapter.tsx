@@ -13,7 +13,7 @@ function convertCamera({ lat, lon, zoom }: MapCamera): Camera {
 }
 
 export function MapViewAdapter(props: MapViewProps) {
-  const { label, targetCamera, pins, isInteractive, bottomInset = 0 } = props;
+  const { label, targetCamera, pins, isInteractive, topInset = 0, bottomInset = 0 } = props;
   const colorScheme = useActiveColorScheme();
   const isAnimated = !useReducedMotion() && isInteractive;
   const mapRef = useRef<MapView>(null);
@@ -54,7 +54,7 @@ export function MapViewAdapter(props: MapViewProps) {
       userInterfaceStyle={colorScheme}
       initialCamera={convertCamera(targetCamera)}
       maxZoomLevel={MAX_ZOOM}
-      mapPadding={{ top: 0, right: 0, bottom: bottomInset, left: 0 }}
+      mapPadding={{ top: topInset, right: 0, bottom: bottomInset, left: 0 }}
       paddingAdjustmentBehavior="never"
       scrollEnabled={isInteractive}
       zoomEnabled={isInteractive}

@@ -23,7 +23,8 @@ export interface MapViewProps {
   targetCamera: MapCamera;
   pins: MapPin[];
   isInteractive: boolean;
-  /** The height that other views cover. The map keeps its attribution above it. */
+  /** The heights that other views cover. The camera and the attribution stay between them. */
+  topInset?: number;
   bottomInset?: number;
   /** Called when the map has come to rest. */
   onCameraChange?(camera: MapCamera): void;

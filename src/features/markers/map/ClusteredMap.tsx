@@ -22,6 +22,8 @@ export interface ListMapHandle {
 export interface ListMapProps {
   listId: string;
   selectedMarker?: MarkerDetails | null;
+  /** The height that the status bar and the header cover. */
+  topInset?: number;
   /** The height that the card or the system's bar covers. */
   bottomInset?: number;
   /** Makes the map interactive. A tap beside the pins passes null. */
@@ -35,7 +37,7 @@ interface ClusteredMapProps extends ListMapProps {
 }
 
 export function ClusteredMap(props: ClusteredMapProps) {
-  const { listId, points, size, selectedMarker, bottomInset = 0, onSelect, ref } = props;
+  const { listId, points, size, selectedMarker, topInset, bottomInset = 0, onSelect, ref } = props;
   const isInteractive = onSelect !== undefined;
   const chooseMarker = useMarkerChoice();
   const focus = selectedMarker
@@ -81,6 +83,7 @@ export function ClusteredMap(props: ClusteredMapProps) {
       targetCamera={targetCamera}
       pins={[...clusterPins, ...markerPins, ...selectedPins]}
       isInteractive={isInteractive}
+      topInset={topInset}
       bottomInset={bottomInset}
       onCameraChange={handleCameraChange}
       onPress={() => onSelect?.(null)}

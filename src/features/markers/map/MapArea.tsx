@@ -5,6 +5,7 @@ import { Badge } from '@/components/Badge';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useServices } from '@/hooks/useRuntime';
 import type { MapViewProps } from '@/types/services/MapView';
+import { mergeClassNames } from '@/utils/mergeClassNames';
 
 /** The map reports no tile errors, so a connection that delivers nothing shows as a timeout. */
 const TILE_TIMEOUT_MS = 10_000;
@@ -25,7 +26,14 @@ export function MapArea(props: Omit<MapViewProps, 'onTilesLoad'>) {
     <View className="flex-1">
       {MapView && <MapView {...props} onTilesLoad={() => setHasTiles(true)} />}
       {(!isOnline || (hasTimedOut && !hasTiles)) && (
-        <View pointerEvents="none" className="absolute left-2 top-2">
+        <View
+          pointerEvents="none"
+          className={mergeClassNames(
+            'absolute inset-x-0 items-start p-2',
+            props.isInteractive && 'items-center'
+          )}
+          style={{ top: props.topInset ?? 0 }}
+        >
           <Badge label="Offline" tone="warning" icon={WifiOff} className="px-2.5 py-1.5" />
         </View>
       )}

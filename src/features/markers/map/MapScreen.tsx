@@ -1,12 +1,11 @@
 import Plus from 'lucide-react-native/icons/plus';
-import Scan from 'lucide-react-native/icons/scan';
 import { useRef } from 'react';
 import { ScrollView } from 'react-native';
 import { Button } from '@/components/Button';
-import { IconButton } from '@/components/IconButton';
 import { NavigationBar } from '@/components/NavigationBar';
 import { Screen } from '@/components/Screen';
 import type { ListMapHandle } from '@/features/markers/map/ClusteredMap';
+import { MapHeader } from '@/features/markers/map/MapHeader';
 import { MarkerBrowser } from '@/features/markers/map/MarkerBrowser';
 import { NoMarkersState } from '@/features/markers/NoMarkersState';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
@@ -23,12 +22,13 @@ export function MapScreen({ navigation, route }: ScreenProps<'Map'>) {
   const hasMarkers = Boolean(list?.markerCount);
   useLeaveWhenDeleted(list === null);
 
-  const fitButton = (
-    <IconButton icon={Scan} label="Show all markers" onPress={() => mapRef.current?.fitMarkers()} />
-  );
   return (
     <Screen>
-      <NavigationBar title={list?.name} trailing={MapView && hasMarkers && fitButton} />
+      {MapView && list && hasMarkers ? (
+        <MapHeader title={list.name} onFitMarkers={() => mapRef.current?.fitMarkers()} />
+      ) : (
+        <NavigationBar title={list?.name} />
+      )}
       {hasMarkers && <MarkerBrowser listId={listId} initialMarkerId={markerId} mapRef={mapRef} />}
       {list?.markerCount === 0 && (
         <ScrollView contentContainerClassName="grow justify-center pb-14">

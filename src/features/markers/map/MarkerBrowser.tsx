@@ -1,6 +1,7 @@
 import { type Ref, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { NAVIGATION_BAR_HEIGHT } from '@/components/NavigationBar';
 import { MarkerList } from '@/features/markers/MarkerList';
 import type { ListMapHandle } from '@/features/markers/map/ClusteredMap';
 import { ListMap } from '@/features/markers/map/ListMap';
@@ -16,7 +17,7 @@ interface MarkerBrowserProps {
   mapRef: Ref<ListMapHandle>;
 }
 
-/** The map, or a list in a build without a Maps key, below the selected marker's card. */
+/** The full-screen map, or a list in a build without a Maps key, and the selected marker's card. */
 export function MarkerBrowser({ listId, initialMarkerId, mapRef }: MarkerBrowserProps) {
   const { MapView } = useServices();
   const insets = useSafeAreaInsets();
@@ -37,9 +38,15 @@ export function MarkerBrowser({ listId, initialMarkerId, mapRef }: MarkerBrowser
     </View>
   );
   return (
-    <View className="flex-1 overflow-hidden">
+    <View className={MapView ? 'absolute inset-0 overflow-hidden' : 'flex-1 overflow-hidden'}>
       {MapView ? (
-        <ListMap {...sharedProps} ref={mapRef} listId={listId} selectedMarker={selectedMarker} />
+        <ListMap
+          {...sharedProps}
+          ref={mapRef}
+          listId={listId}
+          selectedMarker={selectedMarker}
+          topInset={insets.top + NAVIGATION_BAR_HEIGHT}
+        />
       ) : (
         <MarkerList {...sharedProps} filter={{ listId }} header={notice} />
       )}

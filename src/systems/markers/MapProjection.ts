@@ -1,3 +1,4 @@
+import type { Size } from '@/types/Geometry';
 import type { Coordinates } from '@/types/Models';
 import type { MapCamera } from '@/types/services/MapView';
 import { RADIANS_PER_DEGREE, wrapDegrees } from '@/utils/geodesy';
@@ -15,11 +16,6 @@ const FIT_RATIO = { width: 0.75, height: 0.6 };
 export interface WorldPoint {
   x: number;
   y: number;
-}
-
-export interface MapSize {
-  width: number;
-  height: number;
 }
 
 /** The width and height of the world, in points. */
@@ -67,7 +63,7 @@ function measureRange(values: number[]) {
 }
 
 /** Returns the camera that shows all of `points`, which must not be empty. */
-export function fitCamera(points: readonly WorldPoint[], size: MapSize): MapCamera {
+export function fitCamera(points: readonly WorldPoint[], size: Size): MapCamera {
   const directRange = measureRange(points.map(({ x }) => x));
   const antimeridianRange = measureRange(points.map(({ x }) => (x < 0.5 ? x + 1 : x)));
   const xRange = antimeridianRange.span < directRange.span ? antimeridianRange : directRange;

@@ -2,11 +2,11 @@ import {
   fitCamera,
   getWorldSize,
   getWrappedOffset,
-  type MapSize,
   projectCoordinates,
   type WorldPoint,
 } from '@/systems/markers/MapProjection';
 import type { MarkerPosition } from '@/systems/markers/MarkerQueries';
+import type { Size } from '@/types/Geometry';
 import type { MapCamera } from '@/types/services/MapView';
 
 // In points. CELL_SIZE divides the world's width, so no cell crosses the antimeridian.
@@ -33,7 +33,7 @@ export function projectMarkers(markers: readonly MarkerPosition[]): MarkerPoint[
 }
 
 /** The grid is fixed to the world and cells are kept whole, so panning does not regroup them. */
-function groupByCell(points: readonly MarkerPoint[], camera: MapCamera, size: MapSize) {
+function groupByCell(points: readonly MarkerPoint[], camera: MapCamera, size: Size) {
   const columnCount = getWorldSize(Math.round(camera.zoom)) / CELL_SIZE;
   const cellsPerPoint = columnCount / getWorldSize(camera.zoom);
   const center = projectCoordinates(camera);
@@ -88,14 +88,14 @@ function mergeCloseCells(cells: MarkerCluster[], minDistance: number): MarkerClu
 export function clusterMarkers(
   points: readonly MarkerPoint[],
   camera: MapCamera,
-  size: MapSize
+  size: Size
 ): MarkerCluster[] {
   const minDistance = MIN_CLUSTER_DISTANCE / getWorldSize(camera.zoom);
   return mergeCloseCells(groupByCell(points, camera, size), minDistance);
 }
 
 /** Returns the camera that splits `cluster`, or null when its members share one spot. */
-export function getExpansionCamera(cluster: MarkerCluster, size: MapSize): MapCamera | null {
+export function getExpansionCamera(cluster: MarkerCluster, size: Size): MapCamera | null {
   const camera = fitCamera(cluster.members, size);
   return clusterMarkers(cluster.members, camera, size).length > 1 ? camera : null;
 }

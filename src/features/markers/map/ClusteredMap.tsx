@@ -5,7 +5,6 @@ import { useMapCamera } from '@/features/markers/map/useMapCamera';
 import { useMarkerChoice } from '@/features/markers/useMarkerChoice';
 import { useAction } from '@/hooks/useAction';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
-import type { MapSize } from '@/systems/markers/MapProjection';
 import {
   clusterMarkers,
   getExpansionCamera,
@@ -13,6 +12,7 @@ import {
   type MarkerPoint,
 } from '@/systems/markers/MarkerClusters';
 import { getMarkersByIds, type MarkerDetails } from '@/systems/markers/MarkerQueries';
+import type { Size } from '@/types/Geometry';
 import { formatCount } from '@/utils/formatText';
 
 export interface ListMapHandle {
@@ -33,7 +33,7 @@ export interface ListMapProps {
 
 interface ClusteredMapProps extends ListMapProps {
   points: MarkerPoint[];
-  size: MapSize;
+  size: Size;
 }
 
 export function ClusteredMap(props: ClusteredMapProps) {

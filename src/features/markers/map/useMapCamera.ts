@@ -1,13 +1,14 @@
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { useJsonValue } from '@/hooks/useJsonValue';
-import { fitCamera, type MapSize, SINGLE_MARKER_ZOOM } from '@/systems/markers/MapProjection';
+import { fitCamera, SINGLE_MARKER_ZOOM } from '@/systems/markers/MapProjection';
 import type { MarkerPoint } from '@/systems/markers/MarkerClusters';
+import type { Size } from '@/types/Geometry';
 import type { Coordinates } from '@/types/Models';
 import type { MapCamera } from '@/types/services/MapView';
 
 interface MapCameraOptions {
   points: MarkerPoint[];
-  size: MapSize;
+  size: Size;
   /** A map that the user cannot move stays fitted to `points`. */
   isInteractive: boolean;
   /** The map centres on these coordinates whenever they or `bottomInset` change. */

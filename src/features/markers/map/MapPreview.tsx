@@ -1,5 +1,5 @@
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 import { Pressable, View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { MapUnavailableNotice } from '@/features/markers/map/MapUnavailableNotice';
@@ -15,13 +15,15 @@ interface MapPreviewProps {
 /** A small map that acts as one button, so that dragging over it scrolls the screen. */
 export function MapPreview({ label, onPress, children }: MapPreviewProps) {
   const { MapView } = useServices();
+  // False in the first render, so the rest of the screen does not wait for the map or its queries.
+  const isMapMounted = useDeferredValue(true, false);
   if (!MapView) {
     return <MapUnavailableNotice />;
   }
   return (
     <View className="h-32 overflow-hidden rounded-2xl bg-accent-subtle">
       <View pointerEvents="none" className="flex-1">
-        {children}
+        {isMapMounted && children}
       </View>
       <Pressable
         role="button"

@@ -2,6 +2,7 @@ import type { Observable } from '@legendapp/state';
 import { Buffer } from 'buffer';
 import { yieldToEventLoop } from '@/systems/tasks/Tasks';
 import type { FileSystem } from '@/types/services/FileSystem';
+import { getFileName } from '@/utils/getFileName';
 import type { DeviceState } from './DeviceState';
 import type { FakeHost } from './FakeHost';
 
@@ -106,7 +107,7 @@ export function createFakeFileSystem(
       getFile(directory);
       return listPaths(`${directory}/`)
         .filter((path) => getParentPath(path) === directory)
-        .map((path) => ({ name: path.slice(directory.length + 1), ...getFileStats(path) }));
+        .map((path) => ({ name: getFileName(path), ...getFileStats(path) }));
     },
     createDirectory: async (path) => createDirectory(path),
     async moveFile(sourcePath, targetPath) {

@@ -1,4 +1,5 @@
 import type { ShareSheet } from '@/types/services/ShareSheet';
+import { getFileName } from '@/utils/getFileName';
 import type { FakeFileSystem } from './FakeFileSystem';
 import type { FakeHost } from './FakeHost';
 
@@ -7,7 +8,7 @@ export function createFakeShareSheet(host: FakeHost, files: FakeFileSystem): Sha
     if (!path.startsWith(`${files.cacheDirectory}/`)) {
       throw new Error(`path must be below ${files.cacheDirectory}, got ${path}`);
     }
-    return { name: path.slice(path.lastIndexOf('/') + 1), bytes: files.readBytes(path) };
+    return { name: getFileName(path), bytes: files.readBytes(path) };
   }
 
   return {

@@ -4,7 +4,11 @@ import { Platform } from 'react-native';
 import { createDocumentPickerAdapter } from '@/native-modules/DocumentPickerAdapter';
 import { UnreadableFileError } from '@/systems/storage/StorageErrors';
 
-jest.mock('@dr.pogodin/react-native-fs', () => ({ copyFile: jest.fn(), moveFile: jest.fn() }));
+jest.mock('@dr.pogodin/react-native-fs', () => ({
+  copyFile: jest.fn(),
+  moveFile: jest.fn(),
+  read: jest.fn(),
+}));
 jest.mock('@react-native-documents/picker', () => ({
   errorCodes: { OPERATION_CANCELED: 'OPERATION_CANCELED' },
   isErrorWithCode: (error) => 'code' in error,
@@ -76,4 +80,31 @@ test('a save that resolves with an error rejects', async () => {
   await expect(documentPicker.saveDocument('/cache/a.zip', 'application/zip')).rejects.toThrow(
     'No data was copied'
   );
+});
+
+describe('on Android', () => {
+  beforeEach(() => {
+    jest.clearAllMocks();
+    jest.replaceProperty(Platform, 'OS', 'android');
+  });
+
+  test.each([
+    ['a zip above 2 GB', 'PK', 3_000_000_000, 'The file size (3000000000) must be at most'],
+    ['any other file above 10 MB', 'sc', 11_000_000, 'reason = tooLarge'],
+  ])('%s is refused before it is copied', async (_description, prefix, size, expectedMessage) => {
+    pick.mockResolvedValue([{ uri: 'content://documents/1', name: 'plants', size }]);
+    fs.read.mockResolvedValue(prefix);
+
+    await expect(documentPicker.pickDocument('/cache/1')).rejects.toThrow(expectedMessage);
+    expect(fs.copyFile).not.toHaveBeenCalled();
+  });
+
+  test('a zip above 10 MB is copied', async () => {
+    pick.mockResolvedValue([{ uri: 'content://documents/1', name: 'list', size: 11_000_000 }]);
+    fs.read.mockResolvedValue('PK');
+
+    await documentPicker.pickDocument('/cache/1');
+
+    expect(fs.copyFile).toHaveBeenCalledWith('content://documents/1', '/cache/1/document');
+  });
 });

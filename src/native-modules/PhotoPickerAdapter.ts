@@ -1,7 +1,8 @@
 import { copyFile, exists, moveFile } from '@dr.pogodin/react-native-fs';
-import { errorCodes, isErrorWithCode, pick, types } from '@react-native-documents/picker';
+import { pick, types } from '@react-native-documents/picker';
 import { PermissionsAndroid, Platform } from 'react-native';
 import { launchImageLibrary } from 'react-native-image-picker';
+import { convertCancellationToNull } from '@/native-modules/convertCancellationToNull';
 import { convertUriToPath } from '@/native-modules/fileUris';
 import type { PhotoPicker, PhotoSelection, PickedPhoto } from '@/types/services/PhotoPicker';
 
@@ -41,8 +42,12 @@ async function pickFromPhotoLibrary(directory: string): Promise<PhotoSelection> 
 /** Android's photo picker erases GPS even with ACCESS_MEDIA_LOCATION; its document picker does not. */
 async function pickFromDocuments(directory: string): Promise<PhotoSelection> {
   const hasLocationAccess = await requestMediaLocationAccess();
-  const documents = await pickImageDocuments();
-  const photos = documents.map(({ name, uri }, index) => ({
+  const documents = await pick({
+    mode: 'open',
+    type: types.images,
+    allowMultiSelection: true,
+  }).catch(convertCancellationToNull);
+  const photos = (documents ?? []).map(({ name, uri }, index) => ({
     name,
     async loadFile() {
       const path = getCopyPath(directory, index);
@@ -59,17 +64,6 @@ async function requestMediaLocationAccess(): Promise<boolean> {
   }
   const status = await PermissionsAndroid.request('android.permission.ACCESS_MEDIA_LOCATION');
   return status === 'granted';
-}
-
-async function pickImageDocuments() {
-  try {
-    return await pick({ mode: 'open', type: types.images, allowMultiSelection: true });
-  } catch (error) {
-    if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) {
-      return [];
-    }
-    throw error;
-  }
 }
 
 export function createPhotoPickerAdapter(): PhotoPicker {

@@ -6,7 +6,10 @@ export interface PickedFile {
 }
 
 export interface DocumentPicker {
-  /** Copies the chosen CSV or zip file into `directory`. Resolves null when the user cancels. */
+  /**
+   * Copies the chosen CSV or zip file into `directory`. Resolves null when the user cancels. May
+   * reject a file above the import limits instead of copying it.
+   */
   pickDocument(directory: string): Promise<PickedFile | null>;
   /**
    * Asks where to save a copy of `path`, under the same name. Unlike the share sheet, it resolves

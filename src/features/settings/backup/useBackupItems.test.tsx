@@ -6,6 +6,7 @@ import {
   ONE_PICTURE_PER_PART,
 } from 'test/helpers/testBackups';
 import { createTestDevice, listFilePaths } from 'test/helpers/testDevice';
+import { FileRefusedError } from '@/systems/import/ImportErrors';
 
 afterEach(() => {
   jest.useRealTimers();
@@ -158,4 +159,14 @@ describe('Restore from a backup', () => {
 
     expect(screen.getByText('This file isn’t a Florula backup')).toBeOnTheScreen();
   });
+});
+
+test('a large file that the picker refuses is reported as not a backup', async () => {
+  const { host } = await renderApp();
+  host.pickFiles = () => Promise.reject(new FileRefusedError('tooLarge'));
+  await pressButton('Settings');
+
+  await pressButton('Restore from a backup');
+
+  expect(screen.getByText('This file isn’t a Florula backup')).toBeOnTheScreen();
 });

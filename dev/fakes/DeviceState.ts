@@ -15,7 +15,9 @@ export const deviceStateSchema = z.object({
   lat: z.coerce.number().min(-90).max(90).default(45.7163).describe('Latitude'),
   lon: z.coerce.number().min(-180).max(180).default(-121.7017).describe('Longitude'),
   network: z.enum(['online', 'offline']).default('online').describe('Network'),
-  disk: z.enum(['free', 'full']).default('free').describe('Disk'),
+  disk: z.enum(['free', 'full', 'stalled']).default('free').describe('Disk'),
+  database: z.enum(['readable', 'locked']).default('readable').describe('Database at launch'),
+  originals: z.enum(['intact', 'missing', 'oversized']).default('intact').describe('Picture files'),
   mapsKey: z.enum(['present', 'missing']).default('present').describe('Maps key'),
   mapsApps: z.enum(['standard', 'all', 'none']).default('standard').describe('Maps apps'),
   purchase: z

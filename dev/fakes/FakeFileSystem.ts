@@ -1,4 +1,4 @@
-import type { Observable } from '@legendapp/state';
+import { type Observable, when } from '@legendapp/state';
 import { Buffer } from 'buffer';
 import { yieldToEventLoop } from '@/systems/tasks/Tasks';
 import type { FileSystem } from '@/types/services/FileSystem';
@@ -9,6 +9,8 @@ import type { FakeHost } from './FakeHost';
 const DOCUMENT_DIRECTORY = '/documents';
 const CACHE_DIRECTORY = '/cache';
 const LIBRARY_FILE_PREFIX = `${CACHE_DIRECTORY}/library-`;
+const ORIGINAL_FILE_PREFIX = `${DOCUMENT_DIRECTORY}/pictures/`;
+const OVERSIZED_ORIGINAL_BYTES = 99_000_000;
 const FREE_SPACE_BYTES = 20 * 1024 ** 3;
 /** Touches and renders run during every native write. The fake lets them run this often. */
 const YIELD_INTERVAL_BYTES = 4 * 1024 ** 2;
@@ -54,6 +56,12 @@ export function createFakeFileSystem(
   { fileStore, getFileUri }: Pick<FakeHost, 'fileStore' | 'getFileUri'>,
   device$: Observable<DeviceState>
 ): FakeFileSystem {
+  function hasPath(path: string): boolean {
+    const isMissing =
+      path.startsWith(ORIGINAL_FILE_PREFIX) && device$.originals.peek() === 'missing';
+    return fileStore.has(path) && !isMissing;
+  }
+
   function getFile(path: string): FakeFile {
     const file = fileStore.get(path);
     if (!file) {
@@ -91,7 +99,9 @@ export function createFakeFileSystem(
 
   function getFileStats(path: string) {
     const { bytes, modifiedAt } = getFile(path);
-    return { sizeBytes: bytes.length, modifiedAt };
+    const isOversized =
+      path.startsWith(ORIGINAL_FILE_PREFIX) && device$.originals.peek() === 'oversized';
+    return { sizeBytes: isOversized ? OVERSIZED_ORIGINAL_BYTES : bytes.length, modifiedAt };
   }
 
   createDirectory(DOCUMENT_DIRECTORY);
@@ -101,12 +111,12 @@ export function createFakeFileSystem(
     documentDirectory: DOCUMENT_DIRECTORY,
     cacheDirectory: CACHE_DIRECTORY,
     getFileUri,
-    hasPath: async (path) => fileStore.has(path),
+    hasPath: async (path) => hasPath(path),
     getFileStats: async (path) => getFileStats(path),
     async listDirectory(directory) {
       getFile(directory);
       return listPaths(`${directory}/`)
-        .filter((path) => getParentPath(path) === directory)
+        .filter((path) => getParentPath(path) === directory && hasPath(path))
         .map((path) => ({ name: getFileName(path), ...getFileStats(path) }));
     },
     createDirectory: async (path) => createDirectory(path),
@@ -126,6 +136,9 @@ export function createFakeFileSystem(
       }
     },
     async readBase64(path, range) {
+      if (device$.disk.peek() === 'stalled') {
+        await when(() => device$.disk.get() !== 'stalled');
+      }
       const { bytes } = getFile(path);
       const slice = range ? bytes.subarray(range.position, range.position + range.length) : bytes;
       return Buffer.from(slice).toString('base64');

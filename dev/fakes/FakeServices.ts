@@ -19,7 +19,12 @@ import { createFakeShareSheet } from './FakeShareSheet';
 export function createFakeServices(host: FakeHost, device$: Observable<DeviceState>): Services {
   const files = createFakeFileSystem(host, device$);
   return {
-    openSqlDriver: host.databaseFile.openSqlDriver,
+    async openSqlDriver() {
+      if (device$.database.peek() === 'locked') {
+        throw new Error('SQLITE_BUSY: database is locked');
+      }
+      return host.databaseFile.openSqlDriver();
+    },
     generateId: () => crypto.randomUUID(),
     keyValueStorage: host.keyValueStorage,
     files,

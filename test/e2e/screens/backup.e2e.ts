@@ -85,3 +85,9 @@ test('Backup in parts', async ({ page }) => {
   await getVisibleText(page, /^Part 1 of \d+ isn’t saved yet$/).waitFor();
   await checkScreen(page, 'backup-part-not-saved');
 });
+
+test('Backup with missing originals', async ({ page }) => {
+  await openBackupSheet(page, 'seed=sample&originals=missing');
+  await expect(getVisibleText(page, /^\d+ pictures will be left out$/)).toBeVisible();
+  await checkScreen(page, 'backup-missing-originals');
+});

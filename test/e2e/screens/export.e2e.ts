@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { checkScreen } from '../checkScreen';
-import { enterText, openApp, pressButton, test } from '../fixtures';
+import { enterText, getVisibleText, openApp, pressButton, test } from '../fixtures';
 
 const LONG_NAME = 'Lower Klickitat canyon oak woodland and basalt balds, early spring bloom census';
 
@@ -69,4 +69,22 @@ test('A long share shows progress and can be cancelled', async ({ page }) => {
   await checkScreen(page, 'share-progress');
   await pressButton(page, 'Cancel');
   await expect(page.getByRole('dialog')).toHaveCount(0);
+});
+
+test('Share of a list above the size limit', async ({ page }) => {
+  await openApp(page, 'seed=medium&originals=oversized');
+  await pressButton(page, 'Regional flora');
+  await pressButton(page, 'Share');
+  await page.getByRole('alert').waitFor();
+  await checkScreen(page, 'share-too-large');
+  await pressButton(page, 'Use smaller pictures');
+  await expect(page.getByRole('radio', { name: 'With smaller pictures' })).toBeChecked();
+});
+
+test('Share of a list with missing pictures', async ({ page }) => {
+  await openApp(page, 'seed=sample&originals=missing');
+  await pressButton(page, 'Ridge Walk');
+  await pressButton(page, 'Share');
+  await expect(getVisibleText(page, /pictures.*left out/)).toBeVisible();
+  await checkScreen(page, 'share-missing-pictures');
 });

@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
 import { checkScreen } from '../checkScreen';
 import { getVisibleText, openApp, pressButton, test } from '../fixtures';
@@ -65,4 +66,29 @@ test('A long import', async ({ page }) => {
   await pressButton(page, 'Confirm');
   await expect(page.getByRole('progressbar', { name: 'Importing the list' })).toBeVisible();
   await expect(getVisibleText(page, 'List imported')).toBeVisible({ timeout: 60_000 });
+});
+
+test('Reading a file shows progress and can be cancelled', async ({ page }) => {
+  await openApp(page, 'seed=empty&disk=stalled');
+  await pressButton(page, 'Import a list');
+  await chooseFile(page, 'Import CSV', 'plants.csv', Buffer.from(PLANT_CSV));
+  await page.getByRole('progressbar', { name: 'Reading the file' }).waitFor();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await checkScreen(page, 'import-reading');
+  await pressButton(page, 'Cancel');
+  await expect(getVisibleText(page, 'No lists yet')).toBeVisible();
+});
+
+test('Import Review of a shared list', async ({ page }) => {
+  await openApp(page, 'seed=sample');
+  await pressButton(page, 'Ridge Walk');
+  await pressButton(page, 'Share');
+  const download = page.waitForEvent('download');
+  await page.getByRole('dialog').getByRole('button', { name: 'Share', exact: true }).click();
+  const buffer = await readFile(await (await download).path());
+  await openApp(page, 'seed=empty');
+  await pressButton(page, 'Import a list');
+  await chooseFile(page, 'Import a shared list', 'Ridge Walk.zip', buffer);
+  await expect(page.getByRole('textbox', { name: 'List name' })).toHaveValue('Ridge Walk');
+  await checkScreen(page, 'import-shared-list');
 });

@@ -59,7 +59,7 @@ test('Marker Editor', async ({ page }) => {
 });
 
 test('Map and Find again, offline', async ({ page }) => {
-  await openMarkerView(page, 'network=offline');
+  await openMarkerView(page, 'network=offline&mapsApps=all');
   await pressButton(page, 'Show map');
   await getVisibleText(page, /^Offline$/).waitFor();
   await checkScreen(page, 'map-offline');

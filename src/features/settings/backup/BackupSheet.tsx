@@ -48,7 +48,7 @@ export function BackupSheet({ counts, privateMarkerCount, onConfirm }: BackupShe
           tone="danger"
           icon={ImageOff}
           title={`${formatCount(plan.missingPictureCount, 'picture')} will be left out`}
-          detail="Florula can’t find the original on this phone."
+          detail={`Florula can’t find the ${plan.missingPictureCount === 1 ? 'original' : 'originals'} on this phone.`}
         />
       )}
       <LibraryCountRows counts={counts} />

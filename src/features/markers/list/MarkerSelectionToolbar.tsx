@@ -10,25 +10,25 @@ import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { NavigationBar } from '@/components/NavigationBar';
 import { ToolbarButton } from '@/components/ToolbarButton';
-import type { MarkerSelection } from '@/features/markers/list/markerSelection';
 import { useSelectionActions } from '@/features/markers/list/useSelectionActions';
+import type { Selection } from '@/hooks/createSelection';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
 import type { PlantListDetails } from '@/systems/lists/PlantListQueries';
 import { formatNumber } from '@/utils/formatText';
 
 interface MarkerSelectionToolbarProps {
   list: PlantListDetails;
-  selection: MarkerSelection;
+  selection: Selection;
 }
 
 export function MarkerSelectionToolbar({ list, selection }: MarkerSelectionToolbarProps) {
   const actions = useSelectionActions(list.id, selection);
-  const selectedCount = useValue(() => selection.getMarkerIds().length);
+  const selectedCount = useValue(() => selection.getSelectedIds().size);
   useHardwareBack(useIsFocused(), selection.endSelection);
 
   const scopeAction =
     selectedCount === list.markerCount
-      ? { label: 'None', onPress: () => selection.selectMarkers([]) }
+      ? { label: 'None', onPress: selection.startSelection }
       : { label: 'All', onPress: actions.selectAllMarkers };
   const buttons = [
     { icon: Lock, label: 'Make private', onPress: actions.makeSelectionPrivate },

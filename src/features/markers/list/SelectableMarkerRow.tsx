@@ -1,18 +1,20 @@
 import { useValue } from '@legendapp/state/react';
 import { useNavigation } from '@react-navigation/native';
-import type { MarkerSelection } from '@/features/markers/list/markerSelection';
 import { MarkerRow } from '@/features/markers/MarkerRow';
+import type { Selection } from '@/hooks/createSelection';
 import type { MarkerDetails } from '@/systems/markers/MarkerQueries';
 
 interface SelectableMarkerRowProps {
   marker: MarkerDetails;
-  selection: MarkerSelection;
+  selection: Selection;
 }
 
 export function SelectableMarkerRow({ marker, selection }: SelectableMarkerRowProps) {
   const navigation = useNavigation();
-  const isSelected = useValue(() => selection.isMarkerSelected(marker.id));
-  const toggleMarker = () => selection.toggleMarker(marker.id);
+  const isSelected = useValue(() =>
+    selection.isActive() ? selection.getSelectedIds().has(marker.id) : undefined
+  );
+  const toggleMarker = () => selection.setIdsSelected([marker.id], !isSelected);
   const showMarker = () =>
     navigation.navigate('Map', { listId: marker.listId, markerId: marker.id });
 

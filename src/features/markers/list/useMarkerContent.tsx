@@ -5,9 +5,9 @@ import { useEffect, useState } from 'react';
 import type { ListDetailContent } from '@/features/lists/detail/ListDetailContent';
 import { MarkerControls } from '@/features/markers/list/MarkerControls';
 import { MarkerSelectionToolbar } from '@/features/markers/list/MarkerSelectionToolbar';
-import { createMarkerSelection } from '@/features/markers/list/markerSelection';
 import { SelectableMarkerRow } from '@/features/markers/list/SelectableMarkerRow';
 import { NoMarkersState } from '@/features/markers/NoMarkersState';
+import { createSelection } from '@/hooks/createSelection';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import type { PlantListDetails } from '@/systems/lists/PlantListQueries';
 import { getMarkerPage, type MarkerDetails } from '@/systems/markers/MarkerQueries';
@@ -19,7 +19,7 @@ export function useMarkerContent(
 ): ListDetailContent<MarkerDetails> {
   const navigation = useNavigation();
   const markers = usePagedQuery(getMarkerPage, { listId: list.id });
-  const [selection] = useState(createMarkerSelection);
+  const [selection] = useState(createSelection);
   const isSelecting = useValue(selection.isActive);
 
   useEffect(() => {
@@ -34,7 +34,7 @@ export function useMarkerContent(
     controls: list.markerCount > 0 && (
       <MarkerControls
         list={list}
-        onStartSelection={isSelecting ? undefined : () => selection.selectMarkers([])}
+        onStartSelection={isSelecting ? undefined : selection.startSelection}
       />
     ),
     toolbar: isSelecting ? <MarkerSelectionToolbar list={list} selection={selection} /> : undefined,

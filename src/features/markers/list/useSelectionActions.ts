@@ -1,6 +1,6 @@
 import { useConfirmation } from '@/components/overlays/useConfirmation';
-import type { MarkerSelection } from '@/features/markers/list/markerSelection';
 import { useMarkerDeletion } from '@/features/markers/useMarkerDeletion';
+import type { Selection } from '@/hooks/createSelection';
 import { useAction } from '@/hooks/useAction';
 import { useDatabase, useOverlays } from '@/hooks/useRuntime';
 import { getMarkerPositions } from '@/systems/markers/MarkerQueries';
@@ -8,14 +8,14 @@ import { setMarkersVisibility } from '@/systems/markers/Markers';
 import type { MarkerVisibility } from '@/types/Models';
 import { formatCount } from '@/utils/formatText';
 
-export function useSelectionActions(listId: string, selection: MarkerSelection) {
+export function useSelectionActions(listId: string, selection: Selection) {
   const database = useDatabase();
   const { showBanner } = useOverlays();
   const requestConfirmation = useConfirmation();
   const requestDeletion = useMarkerDeletion();
 
   async function applyVisibility(visibility: MarkerVisibility) {
-    const markerIds = selection.getMarkerIds();
+    const markerIds = [...selection.getSelectedIds()];
     await setMarkersVisibility(database, markerIds, visibility);
     selection.endSelection();
     const title = `${formatCount(markerIds.length, 'marker')} made ${visibility}`;
@@ -25,12 +25,15 @@ export function useSelectionActions(listId: string, selection: MarkerSelection) 
   return {
     selectAllMarkers: useAction(async () => {
       const markers = await getMarkerPositions(database, listId);
-      selection.selectMarkers(markers.map((marker) => marker.id));
+      selection.setIdsSelected(
+        markers.map((marker) => marker.id),
+        true
+      );
     }),
     makeSelectionPrivate: useAction(() => applyVisibility('private')),
     makeSelectionPublic: useAction(async () => {
       const isConfirmed = await requestConfirmation({
-        title: `Make ${formatCount(selection.getMarkerIds().length, 'marker')} public?`,
+        title: `Make ${formatCount(selection.getSelectedIds().size, 'marker')} public?`,
         detail: 'Public markers and their coordinates go into what you share, export and print.',
         confirmLabel: 'Make public',
         confirmVariant: 'primary',
@@ -40,7 +43,7 @@ export function useSelectionActions(listId: string, selection: MarkerSelection) 
       }
     }),
     deleteSelection: useAction(async () => {
-      if (await requestDeletion(selection.getMarkerIds())) {
+      if (await requestDeletion([...selection.getSelectedIds()])) {
         selection.endSelection();
       }
     }),

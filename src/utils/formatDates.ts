@@ -2,8 +2,7 @@ import { format } from 'date-fns/format';
 import { isThisYear } from 'date-fns/isThisYear';
 import { parseISO } from 'date-fns/parseISO';
 import type { Picture, Timestamp } from '@/types/Models';
-
-const MILLISECONDS_PER_MINUTE = 60_000;
+import { getWallClockDate } from '@/utils/getWallClockDate';
 
 /** The device's UTC offset at `timestamp`, positive east of Greenwich. */
 export function getDeviceUtcOffsetMinutes(timestamp: Timestamp): number {
@@ -12,8 +11,7 @@ export function getDeviceUtcOffsetMinutes(timestamp: Timestamp): number {
 
 /** Formats the date and time where the picture was taken: "June 13, 2026 at 10:42 AM". */
 export function formatTakenAt(picture: Pick<Picture, 'takenAt' | 'utcOffsetMinutes'>): string {
-  // UTC fields are used because this wall-clock time may not exist in the device's time zone.
-  const wallClock = new Date(picture.takenAt + picture.utcOffsetMinutes * MILLISECONDS_PER_MINUTE);
+  const wallClock = getWallClockDate(picture);
   const day = format(parseISO(wallClock.toISOString().slice(0, 10)), 'MMMM d, yyyy');
   const hours = wallClock.getUTCHours();
   const minutes = String(wallClock.getUTCMinutes()).padStart(2, '0');

@@ -2,9 +2,9 @@ import Papa from 'papaparse';
 import type { MenuExporter } from '@/systems/export/Exporter';
 import { createFileStem, formatDecimal } from '@/systems/export/ExportText';
 import type { ExportedMarker, ExportedPlant } from '@/systems/export/ListExport';
-import { mapInSlices } from '@/systems/export/Slices';
 import { escapeFormula, joinCommonNames } from '@/systems/import/FormulaEscaping';
 import { writeTextFile } from '@/systems/storage/FileBytes';
+import { mapInBatches } from '@/systems/tasks/Batches';
 
 const BYTE_ORDER_MARK = '\uFEFF';
 const RECORD_SEPARATOR = '\r\n';
@@ -46,7 +46,7 @@ function formatRecord(values: CellValue[]): string {
 
 async function formatTable<Row>(columns: Columns<Row>, rows: Row[]): Promise<string> {
   const cellReaders = Object.values(columns);
-  const records = await mapInSlices(rows, (row) =>
+  const records = await mapInBatches(rows, (row) =>
     formatRecord(cellReaders.map((readCell) => readCell(row)))
   );
   return BYTE_ORDER_MARK + formatRecord(Object.keys(columns)) + records.join('');

@@ -1,8 +1,8 @@
 import type { MenuExporter } from '@/systems/export/Exporter';
 import { createFileStem, escapeMarkup, formatDecimal } from '@/systems/export/ExportText';
 import type { ExportedMarker, ListExport } from '@/systems/export/ListExport';
-import { mapInSlices } from '@/systems/export/Slices';
 import { writeTextFile } from '@/systems/storage/FileBytes';
+import { mapInBatches } from '@/systems/tasks/Batches';
 
 /** The schema's longitudes are in [-180, 180). */
 function formatLongitude(lon: number): string {
@@ -34,7 +34,7 @@ async function formatGpx({ name, markers }: ListExport): Promise<string> {
     '<?xml version="1.0" encoding="UTF-8"?>',
     '<gpx version="1.1" creator="Florula" xmlns="http://www.topografix.com/GPX/1/1">',
     `  <metadata><name>${escapeMarkup(name)}</name></metadata>`,
-    ...(await mapInSlices(markers, formatWaypoint)),
+    ...(await mapInBatches(markers, formatWaypoint)),
     '</gpx>\n',
   ].join('\n');
 }

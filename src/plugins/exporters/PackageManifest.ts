@@ -4,7 +4,7 @@ import {
   PACKAGE_VERSION,
   type PackageManifest,
 } from '@/systems/export/PackageFormat';
-import { mapInSlices } from '@/systems/export/Slices';
+import { mapInBatches } from '@/systems/tasks/Batches';
 
 export interface PackagedPicture extends ExportedPicture {
   /** The name of its zip entry. */
@@ -52,7 +52,7 @@ export async function buildManifest(
       scientificName: entry.scientificName,
       notes,
     })),
-    markers: await mapInSlices(listExport.markers, convertMarker),
-    pictures: await mapInSlices(pictures, convertPicture),
+    markers: await mapInBatches(listExport.markers, convertMarker),
+    pictures: await mapInBatches(pictures, convertPicture),
   };
 }

@@ -2,7 +2,7 @@ import { format } from 'date-fns/format';
 import { PRINT_STYLES } from '@/plugins/exporters/PrintStyles';
 import { escapeMarkup } from '@/systems/export/ExportText';
 import type { ExportedMarker, ExportedPlant, ListExport } from '@/systems/export/ListExport';
-import { mapInSlices } from '@/systems/export/Slices';
+import { mapInBatches } from '@/systems/tasks/Batches';
 import { formatCoordinates } from '@/utils/formatLocation';
 import { capitalizeFirstLetter, formatCount, joinDetails } from '@/utils/formatText';
 
@@ -54,10 +54,10 @@ export async function renderPrintPage(
   listExport: ListExport,
   thumbnailUris: Map<string, string>
 ): Promise<string> {
-  const plantRows = await mapInSlices(listExport.plants, (plant) =>
+  const plantRows = await mapInBatches(listExport.plants, (plant) =>
     renderPlant(plant, thumbnailUris.get(plant.entry.scientificName))
   );
-  const markerRows = await mapInSlices(listExport.markers, renderMarker);
+  const markerRows = await mapInBatches(listExport.markers, renderMarker);
   return `<!doctype html>
 <html lang="en">
 <head>

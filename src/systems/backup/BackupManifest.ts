@@ -11,7 +11,8 @@ import {
   markerRowSchema,
   pictureRowSchema,
 } from '@/systems/backup/BackupSchemas';
-import { type TaskMonitor, throwIfCancelled, yieldToEventLoop } from '@/systems/tasks/Tasks';
+import { mapInBatches } from '@/systems/tasks/Batches';
+import { type TaskMonitor, throwIfCancelled } from '@/systems/tasks/Tasks';
 import type { Timestamp } from '@/types/Models';
 
 export const BACKUP_MANIFEST_NAME = 'backup.json';
@@ -19,8 +20,6 @@ export const BACKUP_FORMAT = 'florula-backup';
 export const BACKUP_VERSION = 1;
 /** Holds about a million rows. */
 export const MAX_MANIFEST_SIZE_BYTES = 250_000_000;
-
-const ROWS_PER_TASK = 2000;
 
 export interface BackupManifest extends BackupRows {
   /** The same in every part of one backup. */
@@ -51,16 +50,11 @@ function parseJson(bytes: Uint8Array): unknown {
   }
 }
 
-async function parseRows<Row>(rowSchema: z.ZodType<Row>, values: unknown, monitor: TaskMonitor) {
-  const rows: Row[] = [];
-  for (const value of parseValue(z.array(z.unknown()), values)) {
-    rows.push(parseValue(rowSchema, value));
-    if (rows.length % ROWS_PER_TASK === 0) {
-      await yieldToEventLoop();
-      throwIfCancelled(monitor);
-    }
-  }
-  return rows;
+function parseRows<Row>(rowSchema: z.ZodType<Row>, values: unknown, monitor: TaskMonitor) {
+  return mapInBatches(parseValue(z.array(z.unknown()), values), (value) => {
+    throwIfCancelled(monitor);
+    return parseValue(rowSchema, value);
+  });
 }
 
 function assertUniqueIds(rows: { id: string }[]) {

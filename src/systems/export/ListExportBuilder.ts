@@ -3,7 +3,7 @@ import { selectRow } from '@/systems/database/Statements';
 import type { DictionaryEntryFields } from '@/systems/dictionary/DictionaryEntrySchema';
 import type { ExportedMarker, ListExport, PictureScope } from '@/systems/export/ListExport';
 import { classifyPictures, redactPicture } from '@/systems/export/PicturePrivacy';
-import { mapInSlices } from '@/systems/export/Slices';
+import { mapInBatches } from '@/systems/tasks/Batches';
 
 type ListRow = Pick<ListExport, 'name' | 'place' | 'description' | 'coverFilePath'>;
 
@@ -25,7 +25,7 @@ export async function buildListExport(
   const linkableFilePaths = new Set<string | null>(
     pictures.filter(({ isSensitive }) => !isSensitive).map(({ row }) => row.filePath)
   );
-  const usedEntries = await mapInSlices(await selectEntryRows(reader, listId), (row) => ({
+  const usedEntries = await mapInBatches(await selectEntryRows(reader, listId), (row) => ({
     row,
     entry: convertEntryRow(row),
   }));
@@ -35,10 +35,10 @@ export async function buildListExport(
     plants: usedEntries
       .filter(({ row }) => row.isListed === 1)
       .map(({ row, entry }) => ({ entry, notes: row.notes, isSeen: row.isSeen === 1 })),
-    markers: await mapInSlices(await selectPublicMarkers(reader, listId), (marker) =>
+    markers: await mapInBatches(await selectPublicMarkers(reader, listId), (marker) =>
       linkableFilePaths.has(marker.pictureFilePath) ? marker : { ...marker, pictureFilePath: null }
     ),
-    pictures: await mapInSlices(pictures, (picture) =>
+    pictures: await mapInBatches(pictures, (picture) =>
       redactPicture(picture, pictureScope === 'withLocations')
     ),
   };

@@ -16,11 +16,9 @@ import {
   packagePictureSchema,
   packagePlantSchema,
 } from '@/systems/export/PackageFormat';
-import { mapInSlices } from '@/systems/export/Slices';
-import { type TaskMonitor, throwIfCancelled } from '@/systems/tasks/Tasks';
+import { createBatchRunner, mapInBatches } from '@/systems/tasks/Batches';
+import type { TaskMonitor } from '@/systems/tasks/Tasks';
 import type { ZipReader } from '@/systems/zip/ZipReader';
-
-const RECORDS_PER_PROGRESS_REPORT = 500;
 
 export type ParsedManifest = Awaited<ReturnType<typeof readManifest>>;
 
@@ -62,17 +60,10 @@ export async function readManifest(zip: ZipReader, monitor: TaskMonitor) {
   assertSupportedVersion(json);
   const { list, entries, plants, markers, pictures } = parseValue(manifestOutlineSchema, json);
   const totalCount = entries.length + plants.length + markers.length + pictures.length;
-  let completedCount = 0;
+  const runInBatches = createBatchRunner(monitor, totalCount);
 
   function parseRecords<Output>(schema: z.ZodType<Output>, records: unknown[]) {
-    return mapInSlices(records, (record) => {
-      if (completedCount % RECORDS_PER_PROGRESS_REPORT === 0) {
-        throwIfCancelled(monitor);
-        monitor.reportProgress({ completedCount, totalCount });
-      }
-      completedCount += 1;
-      return parseValue(schema, record);
-    });
+    return mapInBatches(records, (record) => parseValue(schema, record), runInBatches);
   }
 
   return {

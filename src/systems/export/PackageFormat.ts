@@ -51,7 +51,7 @@ export const packagePictureSchema = z.object({
   ),
 });
 
-/** The records are validated separately, in slices, so that a long list does not block the UI. */
+/** The records are validated separately, in batches, so that a long list does not block the UI. */
 export const manifestOutlineSchema = z.object({
   list: plantListSchema.extend({ coverPictureFile: textSchema }),
   entries: z.array(z.unknown()),

@@ -1,7 +1,7 @@
 import type { SqlReader } from '@/systems/database/Database';
 import type { ExportedPicture } from '@/systems/export/ListExport';
-import { mapInSlices } from '@/systems/export/Slices';
 import { buildVantagePointTree, hasPointWithin } from '@/systems/export/VantagePointTree';
+import { mapInBatches } from '@/systems/tasks/Batches';
 import type { Coordinates, Picture } from '@/types/Models';
 import { getCoordinates } from '@/utils/getCoordinates';
 
@@ -44,7 +44,7 @@ export async function classifyPictures(
       "SELECT DISTINCT lat, lon FROM markers WHERE visibility = 'private'"
     )
   );
-  return mapInSlices(await selectPictureRows(reader, listId), (row) => {
+  return mapInBatches(await selectPictureRows(reader, listId), (row) => {
     const location = getCoordinates(row);
     const isSensitive =
       row.hasPrivateMarker === 1 ||

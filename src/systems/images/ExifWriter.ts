@@ -1,5 +1,4 @@
 import { Buffer } from 'buffer';
-import { millisecondsInMinute } from 'date-fns/constants';
 import { EXIF_SIGNATURE, encodeJpegSegment, JPEG_MARKERS } from '@/systems/images/JpegSegments';
 import {
   createBytesField,
@@ -12,6 +11,7 @@ import {
 } from '@/systems/images/TiffWriter';
 import type { Coordinates, Picture } from '@/types/Models';
 import { getCoordinates } from '@/utils/getCoordinates';
+import { getWallClockDate } from '@/utils/getWallClockDate';
 
 export const EXIF_TAGS = {
   Orientation: 0x0112,
@@ -104,9 +104,8 @@ function convertToSexagesimal(degrees: number): Rational[] {
 }
 
 /** Formats the wall-clock time as "2026:06:13 10:42:00". */
-function formatDateTime({ takenAt, utcOffsetMinutes }: CaptureDetails): string {
-  const wallClock = new Date(takenAt + utcOffsetMinutes * millisecondsInMinute);
-  return wallClock.toISOString().slice(0, 19).replace(/-/g, ':').replace('T', ' ');
+function formatDateTime(details: CaptureDetails): string {
+  return getWallClockDate(details).toISOString().slice(0, 19).replace(/-/g, ':').replace('T', ' ');
 }
 
 /** Formats -420 as "-07:00". */

@@ -16,13 +16,10 @@ import {
 import { insertPictures } from '@/systems/pictures/Pictures';
 import type { SystemContext } from '@/systems/SystemContext';
 import { detectFullDisk } from '@/systems/storage/StorageErrors';
-import { type TaskMonitor, throwIfCancelled, yieldToEventLoop } from '@/systems/tasks/Tasks';
+import { createBatchRunner } from '@/systems/tasks/Batches';
+import { type TaskMonitor, throwIfCancelled } from '@/systems/tasks/Tasks';
 import type { ImportJob, PlantList } from '@/types/Models';
 import type { Services } from '@/types/Services';
-import { splitIntoChunks } from '@/utils/splitIntoChunks';
-
-/** Records inserted between two turns of the event loop. */
-const RECORDS_PER_BATCH = 2000;
 
 type StagedPicture = DraftPicture & { id: string; filePath: string };
 
@@ -49,20 +46,6 @@ async function storePictureFiles(
     monitor.reportProgress({ completedCount: storedPictures.length, totalCount: pictures.length });
   }
   return storedPictures;
-}
-
-/** Returns a function that inserts records in batches, and counts them towards `totalCount`. */
-function createBatchRunner(monitor: TaskMonitor, totalCount: number) {
-  let completedCount = 0;
-  return async <Item>(records: Item[], insertBatch: (batch: Item[]) => Promise<unknown>) => {
-    for (const batch of splitIntoChunks(records, RECORDS_PER_BATCH)) {
-      await insertBatch(batch);
-      completedCount += batch.length;
-      monitor.reportProgress({ completedCount, totalCount });
-      await yieldToEventLoop();
-      throwIfCancelled(monitor);
-    }
-  };
 }
 
 function getIndexedId(ids: (string | undefined)[], index: number): string {

@@ -4,11 +4,8 @@ import { formatNonAsciiExcerpt } from '@/systems/import/table/CellExcerpts';
 import { CellReader } from '@/systems/import/table/CellReader';
 import { DraftBuilder, type RowDetails } from '@/systems/import/table/DraftBuilder';
 import { isBlankCell, type TableLayout, type TableRow } from '@/systems/import/table/TableLayout';
-import { type TaskMonitor, throwIfCancelled, yieldToEventLoop } from '@/systems/tasks/Tasks';
-import { splitIntoChunks } from '@/utils/splitIntoChunks';
-
-/** Rows validated between two turns of the event loop. */
-const ROWS_PER_BATCH = 1000;
+import { createBatchRunner } from '@/systems/tasks/Batches';
+import type { TaskMonitor } from '@/systems/tasks/Tasks';
 
 /** How one kind of table reads a row. Both functions throw `InvalidRowError` to skip it. */
 export interface RowFormat {
@@ -74,14 +71,7 @@ export async function readTableRecords(
     }
   }
 
-  for (const batch of splitIntoChunks(table.rows, ROWS_PER_BATCH)) {
-    batch.forEach(readRow);
-    monitor.reportProgress({
-      completedCount: rowsOk + errors.length,
-      totalCount: table.rows.length,
-    });
-    await yieldToEventLoop();
-    throwIfCancelled(monitor);
-  }
+  const runInBatches = createBatchRunner(monitor, table.rows.length);
+  await runInBatches(table.rows, (batch) => batch.forEach(readRow));
   return { ...builder.buildRecords(), rowsOk, errors };
 }

@@ -1,4 +1,4 @@
-import JSZip from 'jszip';
+import { createZipBytes } from 'test/helpers/importFiles';
 import { createTestContext, listFilePaths } from 'test/helpers/testDevice';
 import {
   createListContext,
@@ -64,20 +64,12 @@ async function createPackage() {
   return exportPackage(context);
 }
 
-function zipFiles(entries) {
-  const zip = new JSZip();
-  for (const [name, content] of Object.entries(entries)) {
-    zip.file(name, content);
-  }
-  return zip.generateAsync({ type: 'nodebuffer', compression: 'DEFLATE' });
-}
-
 /** Zips a package again after `editPackage` has changed its manifest or its entries. */
 async function createEditedPackage(editPackage) {
   const { 'list.json': manifestBytes, ...entries } = await unzipFiles(await createPackage());
   const manifest = JSON.parse(manifestBytes);
   editPackage(manifest, entries);
-  return zipFiles({ 'list.json': JSON.stringify(manifest), ...entries });
+  return createZipBytes({ 'list.json': JSON.stringify(manifest), ...entries });
 }
 
 async function importPackage(context, bytes) {
@@ -121,7 +113,7 @@ test('a known entry gains common names and keeps its own text', async () => {
 
 test('a package that was unpacked and zipped again on a Mac imports', async () => {
   const entries = await unzipFiles(await createPackage());
-  const bytes = await zipFiles({
+  const bytes = await createZipBytes({
     '__MACOSX/Ridge Walk/._list.json': 'resource fork',
     'Ridge Walk/.DS_Store': 'view settings',
     'Ridge Walk/list.json': entries['list.json'],
@@ -131,6 +123,14 @@ test('a package that was unpacked and zipped again on a Mac imports', async () =
   const { pictures } = await importPackage(await createTestContext(), bytes);
 
   expect(pictures).toMatchObject([{ caption: 'Hips' }]);
+});
+
+test('the plant of a picture joins the list when the package does not list it', async () => {
+  const bytes = await createEditedPackage(({ plants }) => plants.pop());
+
+  const { plants } = await importPackage(await createTestContext(), bytes);
+
+  expect(plants).toMatchObject([{ entry: { scientificName: 'Rosa nutkana' }, notes: null }]);
 });
 
 test('a picture with only its day is dated noon of that day', async () => {
@@ -192,11 +192,11 @@ test.each([
   ['no list.json', { 'notes.txt': 'text' }, 'This file isn’t a shared list'],
   ["another app's list.json", { 'list.json': '[]' }, 'This file isn’t a shared list'],
 ])('a zip with %s is refused', async (_title, entries, expectedTitle) => {
-  await expectRefusal(await zipFiles(entries), expectedTitle);
+  await expectRefusal(await createZipBytes(entries), expectedTitle);
 });
 
 test.each(['list.json', 'pictures/1.jpg'])('an oversized %s is refused', async (entryName) => {
-  const bytes = await zipFiles(await unzipFiles(await createPackage()));
+  const bytes = Buffer.from(await createZipBytes(await unzipFiles(await createPackage())));
   // In a central directory header, the uncompressed size starts 22 bytes before the name.
   bytes.writeUInt32LE(200e6, bytes.lastIndexOf(entryName) - 22);
 

@@ -3,9 +3,8 @@ import { foldName } from '@/systems/dictionary/EntryRows';
 import { type ParsedManifest, readManifest } from '@/systems/export/ManifestReader';
 import { InvalidPackageError } from '@/systems/export/PackageErrors';
 import { MAX_PICTURE_SIZE_BYTES } from '@/systems/export/PackageFormat';
-import { isJpeg } from '@/systems/images/JpegSegments';
+import { isJpegFile } from '@/systems/images/PhotoFiles';
 import type { DraftMarker, DraftPicture, DraftPlant } from '@/systems/import/ImportDraft';
-import { readFileBytes } from '@/systems/storage/FileBytes';
 import { mapInBatches } from '@/systems/tasks/Batches';
 import { assertWithinLimit } from '@/systems/zip/ZipErrors';
 import type { ZipEntry } from '@/systems/zip/ZipFormat';
@@ -13,7 +12,6 @@ import { MAX_ARCHIVE_SIZE_BYTES } from '@/systems/zip/ZipLimits';
 import { openZipReader, type ZipReader } from '@/systems/zip/ZipReader';
 import type { FileSystem } from '@/types/services/FileSystem';
 
-const JPEG_SIGNATURE_RANGE = { position: 0, length: 3 };
 const NO_LOCATION = { lat: null, lon: null, accuracyM: null };
 
 function assertDistinct(fieldName: string, values: unknown[]) {
@@ -56,7 +54,7 @@ function assertPictureSizes(zip: ZipReader, pictures: ParsedManifest['pictures']
 
 async function extractPicture(files: FileSystem, zip: ZipReader, file: string, path: string) {
   await zip.extractEntry(getPictureEntry(zip, file), path, MAX_PICTURE_SIZE_BYTES);
-  if (!isJpeg(await readFileBytes(files, path, JPEG_SIGNATURE_RANGE))) {
+  if (!(await isJpegFile(files, path))) {
     throw new InvalidPackageError(`Entry ${file} must be a JPEG`);
   }
 }
@@ -104,6 +102,17 @@ function createRecordConverters(files: FileSystem, zip: ZipReader, manifest: Par
   return { convertPlant, convertMarker, convertPicture };
 }
 
+/** A list shows a labelled picture under its plant, so each such picture needs one. */
+function addPicturedPlants(plants: DraftPlant[], pictures: DraftPicture[]): DraftPlant[] {
+  const plantsByEntryIndex = new Map(plants.map((plant) => [plant.entryIndex, plant]));
+  for (const { entryIndex } of pictures) {
+    if (entryIndex !== null && !plantsByEntryIndex.has(entryIndex)) {
+      plantsByEntryIndex.set(entryIndex, { entryIndex, notes: null });
+    }
+  }
+  return [...plantsByEntryIndex.values()];
+}
+
 export const packageImporter: Importer = {
   kind: 'shared',
 
@@ -121,7 +130,7 @@ export const packageImporter: Importer = {
     return {
       list: { name, place, description },
       entries: manifest.entries,
-      plants,
+      plants: addPicturedPlants(plants, pictures),
       markers,
       pictures,
       rowsOk: plants.length + markers.length + pictures.length,

@@ -3,10 +3,11 @@ import { openBackup } from '@/systems/backup/BackupReader';
 import { restoreBackup } from '@/systems/backup/BackupRestore';
 import { getBackupFileName, writeBackupPart } from '@/systems/backup/BackupWriter';
 import { findOrCreateEntry } from '@/systems/dictionary/DictionaryEntries';
+import { getUnassignedListId } from '@/systems/lists/PlantListQueries';
 import { createPlantList, deletePlantList } from '@/systems/lists/PlantLists';
 import { NULL_TASK_MONITOR } from '@/systems/tasks/Tasks';
 import { createJpeg } from '../../dev/fakes/NodeHost';
-import { createTestContext } from './testDevice';
+import { createTestContext, listFilePaths } from './testDevice';
 import { createTestListPlant, createTestMarker, createTestPicture } from './testRecords';
 
 /** As `partSizeBytes`, puts each picture in a part of its own. */
@@ -98,4 +99,25 @@ export async function restoreBackupFile(context, { bytes }, monitor = NULL_TASK_
   const { files } = context.services;
   const path = files.writeLibraryFile('backup.zip', bytes);
   return restoreBackup(context, await openBackup(files, path, NULL_TASK_MONITOR), monitor);
+}
+
+/** Every column of every table, and every document's bytes. Only Unassigned's id is replaced. */
+export async function dumpDevice(context) {
+  const { database, services } = context;
+  const dump = {};
+  const tables = await database.selectRows(
+    `SELECT name FROM pragma_table_list
+     WHERE schema = 'main' AND type = 'table' AND name NOT LIKE 'sqlite%'`
+  );
+  const unassignedListId = await getUnassignedListId(database);
+  for (const { name } of tables) {
+    const rows = await database.selectRows(`SELECT * FROM ${name}`);
+    dump[name] = rows
+      .map((row) => JSON.stringify(row).replace(unassignedListId, 'unassigned'))
+      .sort();
+  }
+  for (const path of listFilePaths(context, '/documents')) {
+    dump[path] = await services.files.readBase64(path);
+  }
+  return dump;
 }

@@ -4,7 +4,7 @@ export class NotABackupError extends Error {
   }
 }
 
-/** The manifest is invalid, or a picture that it lists is missing or is not an image. */
+/** The manifest is invalid, or a picture that it lists is missing. */
 export class DamagedBackupError extends Error {}
 
 export class NewerBackupError extends Error {

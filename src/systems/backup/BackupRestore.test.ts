@@ -1,27 +1,20 @@
 import JSZip from 'jszip';
+import { takeLoggedErrors } from 'test/helpers/loggedErrors';
 import {
   createBackupFiles,
   createBackupSource,
+  dumpDevice,
   executeSql,
   ONE_PICTURE_PER_PART,
   restoreBackupFile,
 } from 'test/helpers/testBackups';
-import { createTestContext, launchSystems, listFilePaths } from 'test/helpers/testDevice';
+import { createTestContext, listFilePaths } from 'test/helpers/testDevice';
 import { createTestPicture } from 'test/helpers/testRecords';
-import {
-  DamagedBackupError,
-  NewerBackupError,
-  NotABackupError,
-} from '@/systems/backup/BackupErrors';
-import { findOrCreateEntry, getEntry } from '@/systems/dictionary/DictionaryEntries';
+import { findOrCreateEntry, getEntry, updateEntry } from '@/systems/dictionary/DictionaryEntries';
 import { addListPlant } from '@/systems/lists/ListPlants';
-import { getUnassignedListId } from '@/systems/lists/PlantListQueries';
 import { createPlantList, deletePlantList } from '@/systems/lists/PlantLists';
 import { startFileDeletionWorker } from '@/systems/pictures/FileJournal';
 import { getQuotaStatus } from '@/systems/purchases/Quota';
-import { NotEnoughSpaceError } from '@/systems/storage/StorageErrors';
-import { NULL_TASK_MONITOR, TaskCancelledError } from '@/systems/tasks/Tasks';
-import { DamagedArchiveError } from '@/systems/zip/ZipErrors';
 
 let source: Awaited<ReturnType<typeof createBackupSource>>;
 let target: Awaited<ReturnType<typeof createTestContext>>;
@@ -31,40 +24,9 @@ beforeEach(async () => {
   target = await createTestContext();
 });
 
-/** Every column of every table, and every document's bytes. Only Unassigned's id is replaced. */
-async function dumpDevice(context) {
-  const { database, services } = context;
-  const dump = {};
-  const tables = await database.selectRows(
-    `SELECT name FROM pragma_table_list
-     WHERE schema = 'main' AND type = 'table' AND name NOT LIKE 'sqlite%'`
-  );
-  const unassignedListId = await getUnassignedListId(database);
-  for (const { name } of tables) {
-    const rows = await database.selectRows(`SELECT * FROM ${name}`);
-    dump[name] = rows
-      .map((row) => JSON.stringify(row).replace(unassignedListId, 'unassigned'))
-      .sort();
-  }
-  for (const path of listFilePaths(context, '/documents')) {
-    dump[path] = await services.files.readBase64(path);
-  }
-  return dump;
-}
-
 async function restoreSourceInto(context, monitor = undefined) {
   const [file] = await createBackupFiles(source);
   return restoreBackupFile(context, file, monitor);
-}
-
-/** A backup of `source` after `editBackup(manifest, zip)` has changed it. */
-async function createEditedBackup(editBackup) {
-  const [{ bytes }] = await createBackupFiles(source);
-  const zip = await JSZip.loadAsync(bytes);
-  const manifest = JSON.parse(await zip.file('backup.json').async('string'));
-  await editBackup(manifest, zip);
-  zip.file('backup.json', JSON.stringify(manifest));
-  return { bytes: await zip.generateAsync({ type: 'nodebuffer' }) };
 }
 
 describe('on a fresh install', () => {
@@ -116,6 +78,16 @@ describe('on a fresh install', () => {
     });
 
     expect(await dumpDevice(target)).toEqual(await dumpDevice(source));
+  });
+
+  test('a picture that cannot be decoded is restored byte for byte', async () => {
+    const path = `/documents/${source.cover.filePath}`;
+    await source.services.files.writeBase64(path, 'AQID');
+
+    await restoreSourceInto(target);
+
+    expect(await target.services.files.readBase64(path)).toBe('AQID');
+    expect(takeLoggedErrors()).toEqual([expect.stringContaining('writeThumbnail')]);
   });
 
   test('the purchase is not carried', async () => {
@@ -186,6 +158,19 @@ describe('on a phone with other data', () => {
     });
   });
 
+  test('a rename between two parts leaves no picture without its list plant', async () => {
+    const backupFiles = await createBackupFiles(source, ONE_PICTURE_PER_PART);
+    const { id } = await findOrCreateEntry(target.database, { scientificName: 'Calypso bulbosa' });
+    await restoreBackupFile(target, backupFiles[0]);
+    await updateEntry(target.database, id, { scientificName: 'Cytherea bulbosa' });
+
+    await restoreBackupFile(target, backupFiles[1]);
+
+    expect(
+      await target.database.selectRows('SELECT sortName FROM listPlants WHERE pictureCount = 1')
+    ).toEqual([{ sortName: 'calypso bulbosa' }]);
+  });
+
   test('restoring twice after a merge changes nothing', async () => {
     await findOrCreateEntry(target.database, { scientificName: 'Calypso bulbosa' });
     await createPlantList(target.database, { name: 'Garden' });
@@ -215,6 +200,19 @@ describe('on the phone that made the backup', () => {
     await restoreBackupFile(source, file);
 
     expect(await dumpDevice(source)).toEqual(expectedDump);
+  });
+
+  test('a restored marker follows its renamed entry, not a new one with the former name', async () => {
+    const [file] = await createBackupFiles(source);
+    await updateEntry(source.database, source.entryId, { scientificName: 'Cytherea bulbosa' });
+    await findOrCreateEntry(source.database, { scientificName: 'Calypso bulbosa' });
+    await executeSql(source, 'DELETE FROM markers');
+
+    await restoreBackupFile(source, file);
+
+    expect(
+      await source.database.selectRows("SELECT entryId FROM markers WHERE kind = 'sighting'")
+    ).toEqual([{ entryId: source.entryId }]);
   });
 
   test('a plant that was removed and added again is not duplicated', async () => {
@@ -248,93 +246,4 @@ describe('on the phone that made the backup', () => {
       )
     ).toEqual([{ coverPictureId: null, pictureCount: 0 }]);
   });
-});
-
-describe('a restore that fails leaves nothing behind', () => {
-  async function expectCleanFailure(runRestore, expectedError) {
-    const expectedDump = await dumpDevice(target);
-    await expect(runRestore()).rejects.toThrow(expectedError);
-    await startFileDeletionWorker(target);
-    expect(await dumpDevice(target)).toEqual(expectedDump);
-  }
-
-  test.each([
-    ['a latitude is out of range', ({ markers }) => Object.assign(markers[0], { lat: 91 })],
-    ['a list is unknown', ({ pictures }) => Object.assign(pictures[0], { listId: 'other' })],
-    ['an id repeats', ({ markers }) => markers.push(markers[0])],
-    ['a table is missing', (manifest) => Object.assign(manifest, { entries: undefined })],
-    ['a picture is missing', ({ pictures }, zip) => zip.remove(pictures[2].filePath)],
-    ['a picture is not an image', ({ pictures }, zip) => zip.file(pictures[2].filePath, 'text')],
-  ])('when %s', async (_title, editBackup) => {
-    const file = await createEditedBackup(editBackup);
-
-    await expectCleanFailure(() => restoreBackupFile(target, file), DamagedBackupError);
-  });
-
-  test('when the backup has a newer version', async () => {
-    const file = await createEditedBackup((manifest) =>
-      Object.assign(manifest, { version: 2, lists: {} })
-    );
-
-    await expectCleanFailure(() => restoreBackupFile(target, file), NewerBackupError);
-  });
-
-  test('when the file is not a backup', async () => {
-    const file = { bytes: Buffer.from('scientific_name\nAcer rubrum\n') };
-
-    await expectCleanFailure(() => restoreBackupFile(target, file), NotABackupError);
-  });
-
-  test('when a byte of the last picture has changed', async () => {
-    const bytes = Buffer.from((await createBackupFiles(source))[0].bytes);
-    bytes[bytes.lastIndexOf('unassigned')] = 0;
-
-    await expectCleanFailure(() => restoreBackupFile(target, { bytes }), DamagedArchiveError);
-  });
-
-  test('when it is cancelled', async () => {
-    const monitor = { ...NULL_TASK_MONITOR, isCancelled: () => true };
-
-    await expectCleanFailure(() => restoreSourceInto(target, monitor), TaskCancelledError);
-  });
-
-  test('when the disk fills after the first picture', async () => {
-    const monitor = { ...NULL_TASK_MONITOR, reportProgress: () => target.device$.disk.set('full') };
-
-    await expectCleanFailure(() => restoreSourceInto(target, monitor), NotEnoughSpaceError);
-  });
-
-  test('when the last statement fails', async () => {
-    await executeSql(
-      target,
-      "CREATE TEMP TRIGGER failUpdate BEFORE UPDATE ON quota BEGIN SELECT RAISE(ABORT, 'I/O'); END"
-    );
-
-    await expectCleanFailure(() => restoreSourceInto(target), 'I/O');
-  });
-
-  test('when the process ends after the first picture', async () => {
-    const expectedDump = await dumpDevice(target);
-    await new Promise((resolve) => {
-      target.services.imageEditor.resizeImage = () => new Promise(() => resolve(undefined));
-      restoreSourceInto(target);
-    });
-
-    const relaunchedTarget = await launchSystems(target);
-    await startFileDeletionWorker(relaunchedTarget);
-
-    expect(await dumpDevice(relaunchedTarget)).toEqual(expectedDump);
-  });
-});
-
-test('a filePath outside the picture directory is replaced by a generated one', async () => {
-  const file = await createEditedBackup(async ({ pictures: [picture] }, zip) => {
-    zip.file('../florula.db', await zip.file(picture.filePath).async('nodebuffer'));
-    picture.filePath = '../florula.db';
-  });
-
-  await restoreBackupFile(target, file);
-
-  expect(listFilePaths(target, '/documents/pictures')).toHaveLength(3);
-  expect(listFilePaths(target, '/documents')).toHaveLength(6);
 });

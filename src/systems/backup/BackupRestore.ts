@@ -10,7 +10,11 @@ import {
   storePictureFile,
 } from '@/systems/pictures/PictureFiles';
 import type { SystemContext } from '@/systems/SystemContext';
-import { assertFreeSpace, detectFullDisk } from '@/systems/storage/StorageErrors';
+import {
+  assertFreeSpace,
+  detectFullDisk,
+  isNotEnoughSpaceError,
+} from '@/systems/storage/StorageErrors';
 import { type TaskMonitor, throwIfCancelled } from '@/systems/tasks/Tasks';
 import { assertWithinLimit } from '@/systems/zip/ZipErrors';
 import type { ZipEntry } from '@/systems/zip/ZipFormat';
@@ -18,6 +22,7 @@ import { MAX_ARCHIVE_SIZE_BYTES } from '@/systems/zip/ZipLimits';
 import type { ZipReader } from '@/systems/zip/ZipReader';
 import type { Picture } from '@/types/Models';
 import type { Services } from '@/types/Services';
+import { logError } from '@/utils/logError';
 
 /** Several times the size of a 200-megapixel JPEG. A deflated picture is inflated in memory. */
 const MAX_PICTURE_SIZE_BYTES = 500_000_000;
@@ -60,6 +65,18 @@ async function planExtractions(
   });
 }
 
+function writeThumbnail(services: Services, filePath: string): Promise<void> {
+  const path = getOriginalPath(services.files, filePath);
+  return detectFullDisk(services.files, async () => {
+    const size = await services.imageEditor.getImageSize(path);
+    await storePictureFile(services, { ...size, path }, filePath);
+  });
+}
+
+/**
+ * The CRC proves that the file is what was backed up, so one that cannot be decoded is restored
+ * too, without a thumbnail. A second attempt tells that from a transient failure.
+ */
 async function extractPicture(
   services: Services,
   zipReader: ZipReader,
@@ -67,10 +84,16 @@ async function extractPicture(
 ) {
   const path = getOriginalPath(services.files, picture.filePath);
   await zipReader.extractEntry(zipEntry, path, MAX_PICTURE_SIZE_BYTES);
-  const size = await services.imageEditor.getImageSize(path).catch((error) => {
-    throw new DamagedBackupError(`Entry ${zipEntry.name} is not an image: ${error}`);
-  });
-  await storePictureFile(services, { ...size, path }, picture.filePath);
+  try {
+    await writeThumbnail(services, picture.filePath).catch(() =>
+      writeThumbnail(services, picture.filePath)
+    );
+  } catch (error) {
+    if (isNotEnoughSpaceError(error)) {
+      throw error;
+    }
+    logError(`writeThumbnail(${picture.filePath})`, error);
+  }
 }
 
 /** Adds what the device lacks of one backup part, either completely or not at all. */

@@ -80,6 +80,25 @@ async function restoreListPlants(transaction: Transaction, listPlants: ListPlant
   return missingPlants;
 }
 
+/**
+ * Adds the plants that restored pictures lack in their list. That happens when a list plant's id
+ * exists, but its entry was renamed or merged between the restores of two parts.
+ */
+async function addPicturedListPlants(transaction: Transaction) {
+  const plants = await transaction.selectRows<Omit<ListPlant, 'id'>>(
+    `SELECT listId, entryId, NULL AS notes, ? AS addedAt, min(takenAt) AS firstObservedAt
+     FROM pictures
+     WHERE entryId IS NOT NULL AND listId IN (SELECT id FROM plantLists WHERE NOT isUnassigned)
+     GROUP BY listId, entryId
+     HAVING NOT EXISTS (
+       SELECT 1 FROM listPlants WHERE entryId = pictures.entryId AND listId = pictures.listId
+     )`,
+    [Date.now()]
+  );
+  const rows = plants.map((plant) => ({ ...plant, id: transaction.generateId() }));
+  await insertListPlants(transaction, rows);
+}
+
 async function restorePictures(transaction: Transaction, pictures: Picture[]) {
   const missingPictures = await findMissingRows(transaction, 'pictures', pictures);
   await insertPictures(transaction, missingPictures);
@@ -122,6 +141,7 @@ export async function restoreRows(
     listPlants: await restoreListPlants(transaction, rows.listPlants),
     markers: await restoreMarkers(transaction, rows.markers),
   };
+  await addPicturedListPlants(transaction);
   await restorePictureLinks(transaction, rows, addedRows);
   await restoreImportJobs(transaction, rows.importJobs);
   await restoreQuotaCounter(transaction, rows.createdFreeLists);

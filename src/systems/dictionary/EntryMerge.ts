@@ -10,91 +10,68 @@ import {
 import type { DictionaryEntry, EntrySource } from '@/types/Models';
 
 /** Returns `existing` with the new common names of `incoming`, and with its empty fields filled. */
-export function mergeEntryFields<Fields extends DictionaryEntryFields>(
-  existing: Fields,
+export function mergeEntryFields(
+  existing: DictionaryEntry,
   incoming: DictionaryEntryFields
-): Fields {
-  return mergeFieldGroup(existing, [incoming]);
+): DictionaryEntry {
+  return deduplicateEntryFields({
+    ...existing,
+    commonNames: existing.commonNames.concat(incoming.commonNames),
+    family: existing.family ?? incoming.family,
+    description: existing.description ?? incoming.description,
+    habitat: existing.habitat ?? incoming.habitat,
+    bloomMonths: existing.bloomMonths.length > 0 ? existing.bloomMonths : incoming.bloomMonths,
+  });
 }
 
 /**
- * Inserts the entries whose names are new, and applies `mergeEntryFields` to the others, including
- * names that repeat in `entries`. Returns the entry id for each `foldName(scientificName)`.
+ * Inserts the entries whose `normalizedName` is new, and applies `mergeEntryFields` to the others.
+ * Returns the stored id for each `normalizedName`, and the entries that were inserted or changed.
  */
-export async function mergeImportedEntries(
-  transaction: Transaction,
-  entries: DictionaryEntryFields[],
-  source: EntrySource
-): Promise<Map<string, string>> {
-  const groups = groupByNormalizedName(entries);
-  const knownEntries = await getEntriesByName(transaction, [...groups.keys()]);
-  const updatedAt = Date.now();
-  const entryIds = new Map<string, string>();
-  const newEntries: DictionaryEntry[] = [];
-  const changedEntries: DictionaryEntry[] = [];
-
-  for (const [normalizedName, { first, repeats }] of groups) {
-    const fields = mergeFieldGroup(first, repeats);
-    const knownEntry = knownEntries.get(normalizedName);
-    const id = knownEntry?.id ?? transaction.generateId();
-    entryIds.set(normalizedName, id);
-    if (!knownEntry) {
-      newEntries.push(Object.assign(fields, { id, normalizedName, source, updatedAt }));
-      continue;
-    }
-    const mergedEntry = mergeEntryFields(knownEntry, fields);
-    if (JSON.stringify(mergedEntry) !== JSON.stringify(knownEntry)) {
-      changedEntries.push({ ...mergedEntry, updatedAt });
-    }
-  }
-
-  await insertEntries(transaction, newEntries);
-  await updateEntries(transaction, changedEntries);
-  return entryIds;
-}
-
-/** Deduplicates once for the whole group, so the cost is linear in the length of `repeats`. */
-function mergeFieldGroup<Fields extends DictionaryEntryFields>(
-  first: Fields,
-  repeats: DictionaryEntryFields[]
-): Fields {
-  const commonNames = first.commonNames.concat(repeats.flatMap((fields) => fields.commonNames));
-  const merged = Object.assign({}, first, { commonNames });
-  for (const fields of repeats) {
-    merged.family ??= fields.family;
-    merged.description ??= fields.description;
-    merged.habitat ??= fields.habitat;
-    if (merged.bloomMonths.length === 0) {
-      merged.bloomMonths = fields.bloomMonths;
-    }
-  }
-  return deduplicateEntryFields(merged);
-}
-
-interface FieldGroup {
-  first: DictionaryEntryFields;
-  repeats: DictionaryEntryFields[];
-}
-
-function groupByNormalizedName(entries: DictionaryEntryFields[]): Map<string, FieldGroup> {
-  const groups = new Map<string, FieldGroup>();
-  for (const fields of entries) {
-    const normalizedName = foldName(fields.scientificName);
-    const group = groups.get(normalizedName);
-    if (group) {
-      group.repeats.push(fields);
-    } else {
-      groups.set(normalizedName, { first: fields, repeats: [] });
-    }
-  }
-  return groups;
-}
-
-async function getEntriesByName(transaction: Transaction, normalizedNames: string[]) {
-  const entries = await selectEntries(
+export async function upsertEntries(transaction: Transaction, entries: DictionaryEntry[]) {
+  const storedEntries = await selectEntries(
     transaction,
     'normalizedName IN (SELECT value FROM json_each(?))',
-    [JSON.stringify(normalizedNames)]
+    [JSON.stringify(entries.map((entry) => entry.normalizedName))]
   );
-  return new Map(entries.map((entry) => [entry.normalizedName, entry]));
+  const storedEntriesById = new Map(storedEntries.map((entry) => [entry.id, entry]));
+  const entriesByName = new Map(storedEntries.map((entry) => [entry.normalizedName, entry]));
+  for (const entry of entries) {
+    const existing = entriesByName.get(entry.normalizedName);
+    entriesByName.set(entry.normalizedName, existing ? mergeEntry(existing, entry) : entry);
+  }
+
+  const mergedEntries = [...entriesByName.values()];
+  const writtenEntries = mergedEntries.filter((entry) => entry !== storedEntriesById.get(entry.id));
+  const newEntries = writtenEntries.filter(({ id }) => !storedEntriesById.has(id));
+  const changedEntries = writtenEntries.filter(({ id }) => storedEntriesById.has(id));
+  await insertEntries(transaction, newEntries);
+  await updateEntries(transaction, changedEntries);
+  const idsByName = new Map(mergedEntries.map((entry) => [entry.normalizedName, entry.id]));
+  return { idsByName, writtenEntries };
+}
+
+/** Applies `upsertEntries` to imported fields. Returns the id for each `foldName(scientificName)`. */
+export async function mergeImportedEntries(
+  transaction: Transaction,
+  importedFields: DictionaryEntryFields[],
+  source: EntrySource
+): Promise<Map<string, string>> {
+  const updatedAt = Date.now();
+  const entries = importedFields.map((fields) => ({
+    ...deduplicateEntryFields(fields),
+    id: transaction.generateId(),
+    normalizedName: foldName(fields.scientificName),
+    source,
+    updatedAt,
+  }));
+  const { idsByName } = await upsertEntries(transaction, entries);
+  return idsByName;
+}
+
+/** Returns `existing` itself when `incoming` adds nothing. */
+function mergeEntry(existing: DictionaryEntry, incoming: DictionaryEntry): DictionaryEntry {
+  const merged = mergeEntryFields(existing, incoming);
+  const isChanged = JSON.stringify(merged) !== JSON.stringify(existing);
+  return isChanged ? { ...merged, updatedAt: Date.now() } : existing;
 }

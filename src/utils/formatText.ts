@@ -22,3 +22,8 @@ export function collapseWhitespace(text: string): string {
 export function capitalizeFirstLetter(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
+
+/** Converts CRLF and bare CR to LF. */
+export function normalizeLineEndings(text: string): string {
+  return text.includes('\r') ? text.replaceAll('\r\n', '\n').replaceAll('\r', '\n') : text;
+}

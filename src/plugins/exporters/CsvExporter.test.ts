@@ -4,12 +4,11 @@ import { createTestListPlant, createTestMarker } from 'test/helpers/testRecords'
 import { csvExporter } from '@/plugins/exporters/CsvExporter';
 import { plantCsvImporter } from '@/plugins/importers/PlantCsvImporter';
 import { buildListExport } from '@/systems/export/ListExportBuilder';
+import { updateListPlantNotes } from '@/systems/lists/ListPlants';
 
 async function addPlant({ database, listId }, entryFields, notes) {
-  await createTestListPlant(database, listId, entryFields);
-  await database.runTransaction((transaction) =>
-    transaction.executeStatement('UPDATE listPlants SET notes = ?', [notes])
-  );
+  const { id: entryId } = await createTestListPlant(database, listId, entryFields);
+  await updateListPlantNotes(database, { listId, entryId }, { notes });
 }
 
 test('the plants file has a BOM, CRLF line ends and RFC 4180 quoting', async () => {
@@ -54,6 +53,7 @@ test.each([
   'a; b, "c" \\ d',
   'Forêt 森 🌿',
   'one\ntwo\tthree',
+  'pasted\r\nlines',
   'NA',
 ])('a plant with %j in every field imports back unchanged', async (text) => {
   const sender = await createListContext();

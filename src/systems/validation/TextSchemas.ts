@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { collapseWhitespace, formatNumber } from '@/utils/formatText';
+import { collapseWhitespace, formatNumber, normalizeLineEndings } from '@/utils/formatText';
 
 export const MAX_LONG_TEXT_LENGTH = 100_000;
 
@@ -7,8 +7,8 @@ function formatLengthMessage(maxLength: number): string {
   return `Use at most ${formatNumber(maxLength)} characters.`;
 }
 
-/** SQLite's text functions stop at a NUL character. */
-const textSchema = z.string().overwrite((text) => text.replaceAll('\0', ''));
+/** SQLite's text functions stop at a NUL character, and a CSV import reads every line end as LF. */
+const textSchema = z.string().overwrite((text) => normalizeLineEndings(text.replaceAll('\0', '')));
 
 /** One line of required text, with its whitespace collapsed. */
 export function createRequiredTextSchema(maxLength: number, emptyMessage: string) {

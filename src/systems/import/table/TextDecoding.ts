@@ -8,6 +8,7 @@ import type { EncodingPreview, UndecodedCell } from '@/systems/import/ImportErro
 import type { TableLayout } from '@/systems/import/table/TableLayout';
 import { parseRows } from '@/systems/import/table/TableRows';
 import type { TaskMonitor } from '@/systems/tasks/Tasks';
+import { normalizeLineEndings } from '@/utils/formatText';
 
 /** What a decoder writes for bytes that are not valid in its encoding. */
 export const REPLACEMENT_CHARACTER = '\uFFFD';
@@ -29,10 +30,6 @@ export const ENCODING_LABELS: Record<string, string> = {
   big5: 'Chinese, traditional',
   'euc-kr': 'Korean',
 };
-
-function normalizeLineEndings(text: string): string {
-  return text.includes('\r') ? text.replaceAll('\r\n', '\n').replaceAll('\r', '\n') : text;
-}
 
 /** Decodes a table to text with LF line endings. A byte-order mark overrides `encoding`. */
 export function decodeTable(bytes: Uint8Array, encoding = 'utf-8'): string {

@@ -22,21 +22,29 @@ function parseMonth(month: string): number {
 }
 
 /** Cached, because a conversion from local time costs Hermes more than the rest of a row. */
-const getFirstNoonOfMonth = memoizeByKey((monthsSinceYearZero: number) =>
-  new Date(Math.floor(monthsSinceYearZero / 12), monthsSinceYearZero % 12, 1, 12).getTime()
-);
+const getMonthDetails = memoizeByKey((monthsSinceYearZero: number) => {
+  const year = Math.floor(monthsSinceYearZero / 12);
+  const monthIndex = monthsSinceYearZero % 12;
+  return {
+    firstNoon: new Date(year, monthIndex, 1, 12).getTime(),
+    dayCount: new Date(Date.UTC(year, monthIndex + 1, 0)).getUTCDate(),
+  };
+});
+
+function isIntegerInRange(value: number, min: number, max: number): boolean {
+  return value >= min && value <= max && Number.isInteger(value);
+}
 
 /** Returns about local noon, which is the same day in most time zones, or null for no such day. */
 function createTimestamp(yearText = '', monthText = '', dayText = ''): Timestamp | null {
   const year = Number(yearText);
   const monthIndex = parseMonth(monthText) - 1;
   const day = Number(dayText);
-  const utcDate = new Date(Date.UTC(year, monthIndex, day));
-  const isValidDay = utcDate.getUTCMonth() === monthIndex && utcDate.getUTCDate() === day;
-  if (!isValidDay || year < MIN_YEAR || year > MAX_YEAR) {
+  if (!isIntegerInRange(year, MIN_YEAR, MAX_YEAR) || !isIntegerInRange(monthIndex, 0, 11)) {
     return null;
   }
-  return getFirstNoonOfMonth(year * 12 + monthIndex) + (day - 1) * MILLISECONDS_PER_DAY;
+  const { firstNoon, dayCount } = getMonthDetails(year * 12 + monthIndex);
+  return isIntegerInRange(day, 1, dayCount) ? firstNoon + (day - 1) * MILLISECONDS_PER_DAY : null;
 }
 
 /** 22/5/2000 and 5/22/2000 each have one reading. 3/9/1995 has two, so it is unknown. */

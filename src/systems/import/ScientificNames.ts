@@ -21,19 +21,24 @@ const RANKS = new Map(
 
 /** A quoted cultivar, a hybrid sign or a word. */
 const TOKEN_PATTERN = /['‘"“]\S.*?['’"”](?=[\s,]|$)|×|[^\s×,]+/g;
-const BRACKETED_TEXT_PATTERN = /\([^()]*\)|\[[^[\]]*\]/g;
+/** Text in brackets, or a question mark. */
+const REMARK_PATTERN = /\([^()]*\)|\[[^[\]]*\]|\?/g;
+/** A marker without its space: "var.alba", "sp2". */
+const UNSPACED_MARKER_PATTERN = / ((subsp|ssp|var|aff|cf)\.(?=\w)|sp\.?(?=\d))/g;
 const CULTIVAR_PATTERN = /^['‘"“].+['’"”]$/;
 const GENUS_PATTERN = /^[A-Z](\.|[a-zë-]+)$/;
-const EPITHET_PATTERN = /^[a-z][a-zß-öø-ÿ]+(\.?-[a-zß-öø-ÿ]+)*$/;
+const EPITHET_PATTERN = /^[a-z]'?[a-zß-öø-ÿ]+(\.?-[a-zß-öø-ÿ]+)*$/;
 const QUALIFIER_PATTERN = /^(aff|cf|nr)\.?$/;
 const UNNAMED_SPECIES_PATTERN = /^spp?\.?$/;
 /** After these come capitalised words that are part of the name: "Carex sect. Ovales". */
 const NAMED_GROUP_PATTERN = /^(subg|subgen|sect|subsect|ser|cv)\.$/;
 /** An aggregate, or a letter that marks an informal variant. */
 const SUFFIX_PATTERN = /^(agg\.?|aggr\.|complex|group|s\.l\.|s\.str\.|[a-d])$/;
+/** Tells "Unknown grass 1" from "Unknown grass 2". A year has four digits. */
+const SERIAL_NUMBER_PATTERN = /^#?\d{1,3}$/;
 /** Lower-case words that belong to an author citation or a nomenclatural note. */
 const CITATION_WORD_PATTERN =
-  /^(ex|et|in|and|non|nec|sensu|hort|auct|emend|fil|filius|bis|d[aeiou]|de[lnrs]|della|dos|l[ae]|te[nr]|v[ao]n|zur?)$/;
+  /^(ex|et|in|and|non|nec|nomen|pro|sensu|hort|auct|emend|fil|filius|bis|d[aeiou]|de[lnrs]|della|dos|l[ae]|te[nr]|v[ao]n|zur?)$/;
 
 interface NameState {
   words: string[];
@@ -46,7 +51,7 @@ function isEpithet(token = ''): boolean {
 }
 
 function getRank(token: string): string | undefined {
-  return RANKS.get(token.endsWith('.') ? token.slice(0, -1) : token);
+  return RANKS.get(token.toLowerCase().replace(/\.$/, ''));
 }
 
 function isHybridSign(token = ''): boolean {
@@ -59,13 +64,27 @@ function readOperand([first = '', second]: string[]): string[] {
   return isEpithet(first) || (GENUS_PATTERN.test(first) && isFollowedByEpithet) ? [first] : [];
 }
 
+/** Old labels capitalise epithets. "f." is also filius, and "F." an initial, so there case decides. */
+function readRankedEpithet(rank: string, rankToken: string, nextToken: string): string[] {
+  if (rank === 'f.') {
+    return rankToken !== 'F.' && isEpithet(nextToken) ? [rank, nextToken] : [];
+  }
+  const epithet = nextToken.toLowerCase();
+  return isEpithet(epithet) ? [rank, epithet] : [];
+}
+
 /** Returns one word for each leading token that belongs to the name, or none for an author. */
 function readNamePart([token = '', ...rest]: string[], { words, isInCitation }: NameState) {
   const [nextToken = ''] = rest;
   const rank = getRank(token);
   if (rank) {
-    // Without an epithet after it, "f." is filius, as in "Hook. f.".
-    return isEpithet(nextToken) ? [rank, nextToken] : [];
+    return readRankedEpithet(rank, token, nextToken);
+  }
+  if (nextToken === 'Group' && GENUS_PATTERN.test(token)) {
+    return [token, nextToken];
+  }
+  if (isHybridSign(token) && CULTIVAR_PATTERN.test(nextToken)) {
+    return [HYBRID_SIGN];
   }
   if (isHybridSign(token) || token === '/' || (token === '=' && words.includes(HYBRID_SIGN))) {
     const operand = readOperand(rest);
@@ -84,12 +103,14 @@ function readNamePart([token = '', ...rest]: string[], { words, isInCitation }: 
   if (NAMED_GROUP_PATTERN.test(token)) {
     return [token, ...(token === 'cv.' ? rest : rest.slice(0, 1))];
   }
-  return SUFFIX_PATTERN.test(token) || (!isInCitation && isEpithet(token)) ? [token] : [];
+  const isEpithetOrNumber = isEpithet(token) || SERIAL_NUMBER_PATTERN.test(token);
+  return SUFFIX_PATTERN.test(token) || (!isInCitation && isEpithetOrNumber) ? [token] : [];
 }
 
 function splitIntoTokens(name: string): string[] {
   const text = name === name.toUpperCase() ? name.toLowerCase() : name;
-  return text.replace(BRACKETED_TEXT_PATTERN, ' ').match(TOKEN_PATTERN) ?? [];
+  const spacedText = text.replace(REMARK_PATTERN, ' ').replace(UNSPACED_MARKER_PATTERN, '$& ');
+  return spacedText.match(TOKEN_PATTERN) ?? [];
 }
 
 /**

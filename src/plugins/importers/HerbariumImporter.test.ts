@@ -31,6 +31,11 @@ test.each([
     'Sapindaceae,Rufacer rubrum,Acer rubrum,9,3,1995,46.5,-121.5',
   ],
   [
+    'UBC',
+    'Family,Genus,Species,Variety,Geo_LatDecimal,Geo_LongDecimal,Date',
+    'SAPINDACEAE,Acer,rubrum,,46.5,-121.5,1995 Mar 9',
+  ],
+  [
     'iNaturalist',
     'observed_on,description,latitude,longitude,scientific_name,taxon_family_name',
     '1995-03-09,In my yard,46.5,-121.5,Acer rubrum,Sapindaceae',
@@ -89,6 +94,16 @@ test('the epithet column tells a capitalised epithet from an author', async () =
   );
 
   expect(listDraftNames(draft)).toEqual(['Acer rubrum', 'Carya']);
+});
+
+test('the epithet columns tell a lower-case author from an epithet', async () => {
+  const draft = await readRows(
+    'dwc:scientificName,dwc:specificEpithet,dwc:infraspecificEpithet',
+    'acer saccharum marshall,saccharum,',
+    'acer glabrum var. douglasii (hook.) dippel,glabrum,douglasii'
+  );
+
+  expect(listDraftNames(draft)).toEqual(['Acer saccharum', 'Acer glabrum var. douglasii']);
 });
 
 test.each([',', 'NA,NA', 'redacted,redacted', '0,0', '46.5,', "49° 43' 30 W,49.7"])(

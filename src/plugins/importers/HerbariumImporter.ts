@@ -5,7 +5,7 @@ import type { CellReader } from '@/systems/import/table/CellReader';
 import { parseDecimal, parseRecordLocation } from '@/systems/import/table/CoordinateCells';
 import { parseRecordDate } from '@/systems/import/table/DateCells';
 import type { Sighting } from '@/systems/import/table/DraftBuilder';
-import { readScientificName } from '@/systems/import/table/NameCells';
+import { readNameWithCorrectedCase } from '@/systems/import/table/NameCells';
 import {
   parseCommonNames,
   parseFamily,
@@ -52,15 +52,6 @@ function readSighting(cells: CellReader): Sighting | null {
   };
 }
 
-/** In "Opuntia Camanchica", only the epithet column shows that the second word is no author. */
-function readNameWithLowerCaseEpithet(cells: CellReader): string {
-  const name = readScientificName(cells);
-  const epithet = cells.getText('specificEpithet').toLowerCase();
-  return name.includes(epithet)
-    ? name
-    : name.replace(` ${capitalizeFirstLetter(epithet)}`, ` ${epithet}`);
-}
-
 /** A download repeats each taxon many times, so its text is validated once for each file. */
 export function createHerbariumRowFormat(): RowFormat {
   const getName = memoizeByKey((name: string) =>
@@ -72,7 +63,7 @@ export function createHerbariumRowFormat(): RowFormat {
   const getCommonNames = memoizeByKey(parseCommonNames);
   return {
     missingValue: 'NA',
-    readName: (cells) => getName(readNameWithLowerCaseEpithet(cells)),
+    readName: (cells) => getName(readNameWithCorrectedCase(cells)),
     readDetails(cells) {
       if (cells.getText('synonymSymbol') !== '') {
         throw new InvalidRowError('This name is a synonym of another plant in the file.');

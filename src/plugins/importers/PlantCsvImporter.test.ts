@@ -89,6 +89,8 @@ test.each([
   ['46.5°', '−121.25°'],
   ['46.5 N', 'W 121.25'],
   ['46°30′N', '121° 15\' 0" W'],
+  ['46 30 N', 'W121 15 00'],
+  ["46°30'00''N", '-121°15'],
   ['４６.５', '(121.25)'],
 ])('reads the coordinates %s, %s', async (lat, lon) => {
   const draft = await readRows('Species,Lat,Lon', `Acer,${lat},${lon}`);
@@ -96,11 +98,32 @@ test.each([
   expect(draft.markers).toMatchObject([{ lat: 46.5, lon: -121.25 }]);
 });
 
+test.each(['33.5,70.5', '-33.5,-70.5'])('the headers give %s its hemispheres', async (cells) => {
+  const draft = await readRows('Species,Latitude (S),Long (°W)', `Puya,${cells}`);
+
+  expect(draft.markers).toMatchObject([{ lat: -33.5, lon: -70.5 }]);
+});
+
+test('a remark in brackets tells the common name from the scientific one', async () => {
+  const draft = await readRows('Species (common),Species (Latin)', 'dog rose,Rosa canina');
+
+  expect(draft.entries).toMatchObject([
+    { scientificName: 'Rosa canina', commonNames: ['dog rose'] },
+  ]);
+});
+
+test('NA is blank in a file that R wrote', async () => {
+  const draft = await readRows('"","species","common_name","family"', '"1","Poa annua",NA,NA');
+
+  expect(draft.entries).toMatchObject([{ commonNames: [], family: null }]);
+});
+
 test.each([
   [',1,2', 'The scientific name is missing.'],
   ['Acer,409.8,2', 'Latitude 409.8 is not between -90 and 90.'],
   ['Acer,1,-181', 'Longitude -181 is not between -180 and 180.'],
   ['Acer,0x10,2', 'Latitude “0x10” is not a number.'],
+  ['Acer,46.5 12.1,2', 'Latitude “46.5 12.1” is not a number.'],
   ['Acer,1,', 'The longitude is missing.'],
   [
     'Acer,46,5,-121,25',

@@ -1,6 +1,6 @@
 import type { Importer } from '@/plugins/importers/Importer';
 import type { CellReader } from '@/systems/import/table/CellReader';
-import { parseTypedLocation } from '@/systems/import/table/CoordinateCells';
+import { readTypedLocation } from '@/systems/import/table/CoordinateCells';
 import type { RowDetails } from '@/systems/import/table/DraftBuilder';
 import { readScientificName } from '@/systems/import/table/NameCells';
 import {
@@ -15,7 +15,7 @@ import { formatCount } from '@/utils/formatText';
 
 /** The notes of a located row may describe the spot, so only its private marker carries them. */
 function readDetails(cells: CellReader): RowDetails {
-  const location = parseTypedLocation(cells.getText('lat'), cells.getText('lon'));
+  const location = readTypedLocation(cells);
   const notes = parseLongText(cells.getText('notes'));
   return {
     commonNames: parseCommonNames(cells.getText('commonName')),

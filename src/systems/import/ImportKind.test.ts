@@ -11,6 +11,7 @@ test.each([
   ['scientific_name,notes', undefined, 'csv'],
   ['scientific_name,notes', 'shared', 'csv'],
   ['scientific_name,notes', 'herbarium', 'herbarium'],
+  ['nom,famille', 'herbarium', 'csv'],
   ['scientificName,decimalLatitude', undefined, 'herbarium'],
   ['scientificName,decimalLatitude', 'csv', 'csv'],
   ['occurrenceID,scientificName', 'csv', 'herbarium'],

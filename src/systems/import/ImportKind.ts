@@ -1,12 +1,31 @@
 import { FileRefusedError } from '@/systems/import/ImportErrors';
 import { hasDarwinCoreCoordinates, hasPortalHeader } from '@/systems/import/table/Columns';
 import { openTableFile } from '@/systems/import/table/TableFile';
-import { detectLayout, LAYOUT_SAMPLE_LENGTH } from '@/systems/import/table/TableLayout';
+import {
+  detectLayout,
+  LAYOUT_SAMPLE_LENGTH,
+  type TableLayout,
+} from '@/systems/import/table/TableLayout';
 import { decodeTable } from '@/systems/import/table/TextDecoding';
 import { hasZipSignature, openZipReader } from '@/systems/zip/ZipReader';
 import type { ImportJob } from '@/types/Models';
 import type { Services } from '@/types/Services';
 import type { PickedFile } from '@/types/services/DocumentPicker';
+
+function getTableKind({ header, columns }: TableLayout, requestedKind?: ImportJob['kind']) {
+  if (hasPortalHeader(header.cells)) {
+    return 'herbarium';
+  }
+  // These may be common names, in which "Pomme de terre" would lose "de terre" as an author.
+  const hasPlainNames =
+    columns.plainName !== undefined && columns.plainName === columns.scientificName;
+  if (hasPlainNames || requestedKind === 'csv') {
+    return 'csv';
+  }
+  return requestedKind === 'herbarium' || hasDarwinCoreCoordinates(header.cells)
+    ? 'herbarium'
+    : 'csv';
+}
 
 /**
  * Chooses the importer by the file's contents. `requestedKind`, the user's choice in the menu,
@@ -31,9 +50,6 @@ export async function detectImportKind(
     return 'herbarium';
   }
   const text = decodeTable(await tableFile.readBytes(LAYOUT_SAMPLE_LENGTH));
-  const headers = detectLayout(text)?.header.cells ?? [];
-  if (requestedKind === 'herbarium' || hasPortalHeader(headers)) {
-    return 'herbarium';
-  }
-  return requestedKind !== 'csv' && hasDarwinCoreCoordinates(headers) ? 'herbarium' : 'csv';
+  const layout = detectLayout(text);
+  return layout ? getTableKind(layout, requestedKind) : 'csv';
 }

@@ -9,10 +9,17 @@ const HEADERS_BY_COLUMN = {
     'scientificnames',
     'scientificnamewithauthor',
     'scientificnamewithauthors',
+    'namescientific',
+    'namelatin',
+    'speciesscientific',
+    'specieslatin',
     'taxonname',
     'taxon',
     'binomial',
     'latin',
+    'scientific',
+    'botanical',
+    'genusspecies',
     'nomscientifique',
     'nomlatin',
     'nombrecientifico',
@@ -21,13 +28,16 @@ const HEADERS_BY_COLUMN = {
     'acceptedname',
   ],
   /** Holds full names in some files and bare epithets in others. */
-  species: ['species', 'speciesname', 'plantspecies'],
+  species: ['species', 'speciesname', 'plantspecies', 'espece', 'especie'],
+  /** Does not say which kind of name it holds. See `findPlainNameColumn`. */
+  plainName: ['plantname', 'name', 'nom', 'nombre'],
   genus: ['genus'],
   specificEpithet: ['specificepithet', 'speciesepithet', 'epithet'],
   infraspecificRank: ['infraspecificrank', 'verbatimtaxonrank', 'taxonrank'],
   infraspecificEpithet: ['infraspecificepithet'],
   subspecies: ['subspecies', 'subsp', 'ssp'],
   variety: ['variety', 'var'],
+  forma: ['forma'],
   cultivar: ['cultivar', 'cultivarepithet'],
   synonymSymbol: ['synonymsymbol'],
   commonName: [
@@ -35,6 +45,9 @@ const HEADERS_BY_COLUMN = {
     'commonnames',
     'vernacularname',
     'statecommonname',
+    'nationalcommonname',
+    'namecommon',
+    'speciescommon',
     'englishname',
     'common',
     'nomcommun',
@@ -51,16 +64,28 @@ const HEADERS_BY_COLUMN = {
   ],
   description: ['description'],
   notes: ['notes', 'note', 'comments', 'comment', 'remarks', 'observations'],
-  lat: ['lat', 'decimallatitude', 'latitude'],
-  lon: ['lon', 'decimallongitude', 'longitude', 'long', 'lng'],
+  lat: ['lat', 'decimallatitude', 'latitude', 'gpslatitude', 'gpslat', 'geolatdecimal'],
+  lon: [
+    'lon',
+    'decimallongitude',
+    'longitude',
+    'long',
+    'lng',
+    'gpslongitude',
+    'gpslon',
+    'gpslong',
+    'geolongdecimal',
+  ],
   geoPoint: ['idigbiogeopoint'],
   accuracyM: ['coordinateuncertaintyinmeters', 'publicpositionalaccuracy'],
   elevationM: ['minimumelevationinmeters'],
-  date: ['eventdate', 'observedon', 'datecollected', 'collectiondate', 'date'],
+  date: ['eventdate', 'idigbioeventdate', 'observedon', 'datecollected', 'collectiondate', 'date'],
   year: ['year', 'yearcollected'],
   month: ['month', 'monthcollected'],
   day: ['day', 'daycollected'],
 };
+
+const KNOWN_HEADERS = new Set(Object.values(HEADERS_BY_COLUMN).flat());
 
 /** Headers that portals write and a home-made list does not. */
 const PORTAL_HEADERS = [
@@ -76,29 +101,52 @@ const PORTAL_HEADERS = [
   'synonymsymbol',
 ];
 
+const NAME_HEADER_PATTERN = /nam|nom|latin|bot|sci|tax|spec|genre|genus|genero/;
+
 export type ColumnName = keyof typeof HEADERS_BY_COLUMN;
 
 /** The index of each recognised column. */
 export type ColumnIndexes = Partial<Record<ColumnName, number>>;
 
-/** Drops a dwc: prefix, a remark in brackets, case, accents, spacing and punctuation. */
+/** Drops a dwc: prefix, case, accents, spacing and punctuation. */
 function foldHeader(header: string): string {
   return header
     .normalize('NFKD')
     .toLowerCase()
-    .replace(/^\s*dwc[^a-z]|\([^()]*\)/g, '')
-    .replace(/[^a-z0-9]/g, '');
+    .replace(/^\s*dwc[^a-z]|[^a-z0-9]/g, '');
+}
+
+/** Also drops a remark in brackets, unless it changes the meaning, as in "Species (common)". */
+function getHeaderKey(header: string): string {
+  const foldedHeader = foldHeader(header);
+  return !header.includes('(') || KNOWN_HEADERS.has(foldedHeader)
+    ? foldedHeader
+    : foldHeader(header.replace(/\([^()]*\)/g, ''));
 }
 
 /** Maps a header row to columns. Of two equal headers, the first is used. */
 export function findColumns(headers: string[]): ColumnIndexes {
-  const foldedHeaders = headers.map(foldHeader);
+  const keys = headers.map(getHeaderKey);
   return Object.fromEntries(
     Object.entries(HEADERS_BY_COLUMN).flatMap(([columnName, knownHeaders]) => {
-      const header = knownHeaders.find((knownHeader) => foldedHeaders.includes(knownHeader));
-      return header ? [[columnName, foldedHeaders.indexOf(header)]] : [];
+      const key = knownHeaders.find((knownHeader) => keys.includes(knownHeader));
+      return key ? [[columnName, keys.indexOf(key)]] : [];
     })
   );
+}
+
+/**
+ * Returns the index of a column that is headed only "Name", unless another header, other than a
+ * common name's or a family's, suggests that the scientific name is elsewhere.
+ */
+export function findPlainNameColumn(headers: string[]): number | undefined {
+  const { plainName, commonName, family } = findColumns(headers);
+  const hasOtherCandidate = headers.some(
+    (header, index) =>
+      ![plainName, commonName, family].includes(index) &&
+      NAME_HEADER_PATTERN.test(foldHeader(header))
+  );
+  return hasOtherCandidate ? undefined : plainName;
 }
 
 /** True when a row's scientific name can be read from `columns`. */

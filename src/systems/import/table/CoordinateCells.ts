@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 import { InvalidRowError } from '@/systems/import/ImportErrors';
 import { formatExcerpt } from '@/systems/import/table/CellExcerpts';
+import type { CellReader } from '@/systems/import/table/CellReader';
 import { parseField } from '@/systems/import/table/RowValidation';
 import { latitudeSchema, longitudeSchema } from '@/systems/markers/MarkerSchema';
 import type { Coordinates } from '@/types/Models';
@@ -8,22 +9,35 @@ import type { Coordinates } from '@/types/Models';
 const DECIMAL_PATTERN = /^[+-]?(?:\d+(?:[.,]\d*)?|[.,]\d+)(?:[eE][+-]?\d\d?)?$/;
 const MISSING_VALUE_PATTERN =
   /^(#?n\/?a|nan|null|none|unknown|\\n|[-–—?]*)$|redacted|withheld|protected|obscured/i;
-/** Degrees, with optional minutes and seconds: 46°47'09.6". */
-const SEXAGESIMAL_PATTERN = /^(-?)([\d.,]+) ?[°º]?(?: ?([\d.,]+) ?['′’](?: ?([\d.,]+) ?["″”])?)?$/;
+/** Degrees, with optional minutes and seconds: 46°47'09.6" or 46 47 09.6. */
+const SEXAGESIMAL_PATTERN =
+  /^(-?)([\d.,]+)(?:[ °º]+(?:([\d.,]+)(?:[ '′’]+(?:([\d.,]+) ?(?:["″”]|'')?)?)?)?)?$/;
 const MAX_COORDINATE_LENGTH = 40;
 
 interface Axis {
+  columnName: 'lat' | 'lon';
   label: string;
   /** The letters of the positive and the negative hemisphere. */
   hemispheres: string;
+  /** Matches a header such as "Longitude (°W)", whose cells may have no sign. */
+  negativeHeaderPattern: RegExp;
   limit: number;
   schema: z.ZodType<number>;
 }
 
-const LATITUDE: Axis = { label: 'Latitude', hemispheres: 'NS', limit: 90, schema: latitudeSchema };
+const LATITUDE: Axis = {
+  columnName: 'lat',
+  label: 'Latitude',
+  hemispheres: 'NS',
+  negativeHeaderPattern: /\([°º ]*(s|south)\)/i,
+  limit: 90,
+  schema: latitudeSchema,
+};
 const LONGITUDE: Axis = {
+  columnName: 'lon',
   label: 'Longitude',
   hemispheres: 'EW',
+  negativeHeaderPattern: /\([°º ]*(w|west)\)/i,
   limit: 180,
   schema: longitudeSchema,
 };
@@ -55,6 +69,9 @@ function parseFormattedDegrees(cell: string, { hemispheres }: Axis): number | nu
   if (degrees == null || minutes == null || seconds == null || minutes >= 60 || seconds >= 60) {
     return null;
   }
+  if (minutes > 0 && !Number.isInteger(degrees)) {
+    return null;
+  }
   const sign = match[1] === '-' || hemisphere === hemispheres[1] ? -1 : 1;
   return sign * (degrees + minutes / 60 + seconds / 3600);
 }
@@ -70,12 +87,14 @@ function parseDegrees(cell: string, axis: Axis): number | null {
   return isAccepted ? degrees : parseField(axis.schema, degrees);
 }
 
-function parseTypedDegrees(cell: string, axis: Axis): number | null {
+function readTypedDegrees(cells: CellReader, axis: Axis): number | null {
+  const cell = cells.getText(axis.columnName);
   const degrees = parseDegrees(cell, axis);
   if (degrees === null && !MISSING_VALUE_PATTERN.test(cell)) {
     throw new InvalidRowError(`${axis.label} “${formatExcerpt(cell)}” is not a number.`);
   }
-  return degrees;
+  const isNegative = axis.negativeHeaderPattern.test(cells.getHeader(axis.columnName));
+  return degrees && isNegative ? -Math.abs(degrees) : degrees;
 }
 
 /** Databases use 0,0 for an unknown location. */
@@ -89,9 +108,9 @@ export function parseRecordLocation(latCell: string, lonCell: string): Coordinat
 }
 
 /** Reads the user's own coordinates. A typing error or half a pair throws `InvalidRowError`. */
-export function parseTypedLocation(latCell: string, lonCell: string): Coordinates | null {
-  const lat = parseTypedDegrees(latCell, LATITUDE);
-  const lon = parseTypedDegrees(lonCell, LONGITUDE);
+export function readTypedLocation(cells: CellReader): Coordinates | null {
+  const lat = readTypedDegrees(cells, LATITUDE);
+  const lon = readTypedDegrees(cells, LONGITUDE);
   if ((lat === null) !== (lon === null)) {
     throw new InvalidRowError(`The ${lat === null ? 'latitude' : 'longitude'} is missing.`);
   }

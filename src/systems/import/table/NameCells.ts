@@ -1,4 +1,5 @@
 import type { CellReader } from '@/systems/import/table/CellReader';
+import { capitalizeFirstLetter } from '@/utils/formatText';
 
 /** A cultivar is written in single quotes. */
 function formatCultivar(cultivar: string): string {
@@ -36,6 +37,7 @@ export function readScientificName(cells: CellReader): string {
     species.startsWith(`${genus[0]}.`) ? species.slice(2).trim() : species,
     formatRankedEpithet('subsp.', cells.getText('subspecies')),
     formatVariety(cells.getText('variety')),
+    formatRankedEpithet('f.', cells.getText('forma')),
     formatRankedEpithet(
       cells.getText('infraspecificRank').toLowerCase(),
       cells.getText('infraspecificEpithet')
@@ -43,4 +45,32 @@ export function readScientificName(cells: CellReader): string {
     formatCultivar(cells.getText('cultivar')),
   ];
   return parts.filter(Boolean).join(' ');
+}
+
+/** Turns "acer saccharum marshall" into "acer saccharum Marshall". Abbreviations stay. */
+function capitalizeAuthors(name: string, epithets: string[]): string {
+  return name
+    .split(' ')
+    .map((word, index, words) => {
+      const previousWord = words[index - 1] ?? word;
+      const followsEpithet = epithets.includes(previousWord) || previousWord.endsWith(')');
+      const isAuthor = followsEpithet && !epithets.includes(word) && /^[^.]{4,}$/.test(word);
+      return isAuthor ? capitalizeFirstLetter(word) : word;
+    })
+    .join(' ');
+}
+
+/**
+ * Only case tells an epithet from an author. The epithet columns restore it in "Opuntia Camanchica"
+ * and in the lower-case names of iDigBio.
+ */
+export function readNameWithCorrectedCase(cells: CellReader): string {
+  const name = readScientificName(cells);
+  const epithet = cells.getText('specificEpithet').toLowerCase();
+  if (!name.includes(epithet)) {
+    return name.replace(` ${capitalizeFirstLetter(epithet)}`, ` ${epithet}`);
+  }
+  return cells.hasColumn('infraspecificEpithet') && /^[a-z]/.test(name)
+    ? capitalizeAuthors(name, [epithet, cells.getText('infraspecificEpithet')])
+    : name;
 }

@@ -47,6 +47,11 @@ function removeNulCharacters(text: string): string {
   return text.includes('\0') ? text.replaceAll('\0', '') : text;
 }
 
+/** R quotes every header, which spreadsheets do not, and writes a blank cell as NA. */
+function detectMissingValue(text: string): string | undefined {
+  return text.startsWith('"') ? 'NA' : undefined;
+}
+
 function getLayout(text: string, nameColumn?: NameColumnChoice): TableLayout {
   const layout = detectLayout(text);
   if (!layout) {
@@ -92,8 +97,9 @@ export async function parseTable(bytes: Uint8Array, format: RowFormat, options: 
     throw new FileRefusedError('noRows');
   }
   const monitor = createPassMonitor(options.monitor, 1);
+  const missingValue = format.missingValue ?? detectMissingValue(text);
   const readRecords = (shouldSkipUndecodedRows = false) =>
-    readTableRecords({ layout, rows, shouldSkipUndecodedRows }, format, monitor);
+    readTableRecords({ layout, rows, missingValue, shouldSkipUndecodedRows }, format, monitor);
   try {
     return await readRecords(options.shouldSkipUndecodedRows);
   } catch (error) {

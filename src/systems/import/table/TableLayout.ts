@@ -1,6 +1,11 @@
 import Papa from 'papaparse';
 import type { ColumnPreview } from '@/systems/import/ImportErrors';
-import { type ColumnIndexes, findColumns, hasNameColumn } from '@/systems/import/table/Columns';
+import {
+  type ColumnIndexes,
+  findColumns,
+  findPlainNameColumn,
+  hasNameColumn,
+} from '@/systems/import/table/Columns';
 
 /** The header must start within this many characters. */
 export const LAYOUT_SAMPLE_LENGTH = 32_768;
@@ -90,7 +95,11 @@ function inferLayout(samples: Sample[]): TableLayout | null {
   const cellCounts = rows.map(countFilledCells).sort((left, right) => left - right);
   const medianCellCount = cellCounts[Math.floor(cellCounts.length / 2)] ?? 0;
   const header = rows.find((row) => countFilledCells(row) > medianCellCount / 2);
-  return header ? { delimiter, header, columns: findColumns(header.cells) } : null;
+  if (!header) {
+    return null;
+  }
+  const scientificName = findPlainNameColumn(header.cells);
+  return { delimiter, header, columns: { scientificName, ...findColumns(header.cells) } };
 }
 
 /** Finds the delimiter and the header row, below any title. Returns null for blank text. */

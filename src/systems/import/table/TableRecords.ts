@@ -18,6 +18,7 @@ export interface RowFormat {
 export interface ParsedTable {
   layout: TableLayout;
   rows: TableRow[];
+  missingValue?: string;
   /** When false, the first cell that did not decode rejects the whole table. */
   shouldSkipUndecodedRows: boolean;
 }
@@ -55,7 +56,7 @@ export async function readTableRecords(
   let rowsOk = 0;
 
   function readRow(row: TableRow) {
-    const cells = new CellReader(row, table.layout.columns, format.missingValue);
+    const cells = new CellReader(row, table.layout, table.missingValue);
     let scientificName: string | undefined;
     try {
       scientificName = format.readName(cells);

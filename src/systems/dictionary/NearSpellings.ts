@@ -27,17 +27,27 @@ export async function findNearSpellings(reader: SqlReader, word: string): Promis
 
 /**
  * Each edit removes at most one letter of `word` and shifts the others by at most one index, so
- * SQLite can discard most terms by counting the letters that are near their own index.
+ * SQLite can discard most terms by counting the letters that are near their own index. Before
+ * that, a cheaper test requires one of the first two letters of `word` among those of the term.
  */
 function selectCandidates(reader: SqlReader, word: string, maxEditCount: number) {
   const letters = [...word];
+  const initialPattern = `[${letters.slice(0, 2).join('')}]*`;
   const bigrams = letters.slice(1).map((letter, index) => letters[index] + letter);
   const letterTests = letters.map((_, index) => buildProximityTest(index, 1, maxEditCount));
   const bigramTests = bigrams.map((_, index) => buildProximityTest(index, 2, maxEditCount));
   return reader.selectRows<{ term: string }>(
     `SELECT term, ${letterTests.join(' + ')} AS letterCount FROM dictionaryEntriesTerms
-     WHERE letterCount >= ? ORDER BY letterCount + ${bigramTests.join(' + ')} DESC LIMIT ?`,
-    [...letters, letters.length - maxEditCount, ...bigrams, MAX_CANDIDATE_COUNT]
+     WHERE (term GLOB ? OR term GLOB '?' || ?) AND letterCount >= ?
+     ORDER BY letterCount + ${bigramTests.join(' + ')} DESC LIMIT ?`,
+    [
+      ...letters,
+      initialPattern,
+      initialPattern,
+      letters.length - maxEditCount,
+      ...bigrams,
+      MAX_CANDIDATE_COUNT,
+    ]
   );
 }
 

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { Text, View } from 'react-native';
 import { BackButton } from '@/components/BackButton';
-import { BAR_MAX_FONT_SCALE } from '@/components/ToolbarButton';
+import { BAR_MAX_FONT_SCALE } from '@/theme/fontScales';
 
 export const NAVIGATION_BAR_HEIGHT = 56;
-/** A 44 pt button and its gap. */
-const BUTTON_PITCH = 52;
+const BUTTON_WIDTH = 44;
+const BUTTON_GAP = 8;
 
 interface NavigationBarProps {
   title?: string;
@@ -44,7 +44,7 @@ export function NavigationBar({
       <View
         pointerEvents="box-none"
         className="flex-1 flex-row justify-end gap-2"
-        style={{ minWidth: trailingButtonCount * BUTTON_PITCH }}
+        style={{ minWidth: trailingButtonCount * (BUTTON_WIDTH + BUTTON_GAP) - BUTTON_GAP }}
       >
         {trailing}
       </View>

@@ -1,10 +1,8 @@
 import { Pressable, Text } from 'react-native';
 import { Icon } from '@/components/Icon';
 import type { IconAction } from '@/components/IconButton';
+import { BAR_MAX_FONT_SCALE } from '@/theme/fontScales';
 import { mergeClassNames } from '@/utils/mergeClassNames';
-
-/** Labels in bars grow less than body text, as in the system's own bars. */
-export const BAR_MAX_FONT_SCALE = 1.3;
 
 interface ToolbarButtonProps extends IconAction {
   isDestructive?: boolean;

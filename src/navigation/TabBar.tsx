@@ -5,7 +5,7 @@ import NotebookText from 'lucide-react-native/icons/notebook-text';
 import { Pressable, Text, View } from 'react-native';
 import { BottomBar } from '@/components/BottomBar';
 import { Icon } from '@/components/Icon';
-import { BAR_MAX_FONT_SCALE } from '@/components/ToolbarButton';
+import { BAR_MAX_FONT_SCALE } from '@/theme/fontScales';
 import { mergeClassNames } from '@/utils/mergeClassNames';
 
 const TABS = [

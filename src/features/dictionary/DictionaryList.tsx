@@ -4,9 +4,9 @@ import {
   type DictionaryFilterProps,
 } from '@/features/dictionary/DictionaryEmptyState';
 import { DictionaryRow } from '@/features/dictionary/DictionaryRow';
-import { useScrollReset } from '@/features/dictionary/search/useScrollReset';
 import { useSectionRows } from '@/features/dictionary/search/useSectionRows';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
+import { useScrollReset } from '@/hooks/useScrollReset';
 import { getEntryPage } from '@/systems/dictionary/DictionarySearch';
 import { foldName } from '@/systems/dictionary/EntryRows';
 import type { PlantSummary } from '@/systems/dictionary/PlantSummaries';

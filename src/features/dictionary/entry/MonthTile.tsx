@@ -1,5 +1,5 @@
 import { Text, View } from 'react-native';
-import { BAR_MAX_FONT_SCALE } from '@/components/ToolbarButton';
+import { BAR_MAX_FONT_SCALE } from '@/theme/fontScales';
 import { mergeClassNames } from '@/utils/mergeClassNames';
 
 interface MonthTileProps {

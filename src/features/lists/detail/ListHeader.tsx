@@ -1,7 +1,7 @@
 import { Text } from 'react-native';
 import { CoverHeader } from '@/components/covers/CoverHeader';
 import { ExpandableText } from '@/components/ExpandableText';
-import { TITLE_MAX_FONT_SCALE } from '@/components/LargeTitle';
+import { TitleText } from '@/components/TitleText';
 import type { PlantListDetails } from '@/systems/lists/PlantListQueries';
 import { formatDayRange } from '@/utils/formatDates';
 import { formatCount, joinDetails } from '@/utils/formatText';
@@ -13,13 +13,7 @@ export function ListHeader({ list }: { list: PlantListDetails }) {
   return (
     <>
       <CoverHeader filePath={list.coverFilePath}>
-        <Text
-          role="heading"
-          maxFontSizeMultiplier={TITLE_MAX_FONT_SCALE}
-          className="text-3xl font-semibold tracking-tight text-on-picture"
-        >
-          {list.name}
-        </Text>
+        <TitleText className="text-on-picture">{list.name}</TitleText>
         <Text className="mt-0.5 text-sm text-on-picture">
           {joinDetails(list.place, dayRange, formatCount(list.pictureCount, 'picture'))}
         </Text>

@@ -1,7 +1,8 @@
-import { useNavigationState } from '@react-navigation/native';
+import { useValue } from '@legendapp/state/react';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
-import { useEffect, useState } from 'react';
+import { useLayoutEffect, useState } from 'react';
 import { EmptyState } from '@/components/EmptyState';
 import { FloatingButton } from '@/components/FloatingButton';
 import { LargeTitle } from '@/components/LargeTitle';
@@ -16,6 +17,7 @@ import { SelectionToolbar } from '@/features/pictures/selection/SelectionToolbar
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useSortOrder } from '@/hooks/useSortOrder';
 import { getGalleryCounts } from '@/systems/pictures/PictureQueries';
+import type { TabRoutes } from '@/types/Routes';
 import { formatCount, joinDetails } from '@/utils/formatText';
 
 const EMPTY_STATE = {
@@ -24,19 +26,17 @@ const EMPTY_STATE = {
   detail: 'Take a picture or import photos. Pictures from all your lists appear here.',
 };
 
-export function GalleryScreen() {
+export function GalleryScreen({ navigation }: BottomTabScreenProps<TabRoutes, 'Gallery'>) {
   const counts = useDatabaseQuery(getGalleryCounts);
   const { sortOrder, setSortOrder } = useSortOrder();
   const [selection] = useState(createPictureSelection);
   const openCamera = useCamera({});
 
-  // Selected pictures could be deleted from another tab.
-  const isCurrentTab = useNavigationState((state) => state.routeNames[state.index] === 'Gallery');
-  useEffect(() => {
-    if (!isCurrentTab) {
-      selection.endSelection();
-    }
-  }, [isCurrentTab, selection]);
+  // The selection toolbar replaces the tab bar.
+  const isSelecting = useValue(selection.isActive);
+  useLayoutEffect(() => {
+    navigation.setOptions({ tabBarStyle: { display: isSelecting ? 'none' : 'flex' } });
+  }, [isSelecting, navigation]);
 
   if (!counts) {
     return <Screen />;
@@ -64,7 +64,7 @@ export function GalleryScreen() {
         selection={selection}
         emptyState={<EmptyState {...EMPTY_STATE} />}
       />
-      <SelectionToolbar selection={selection} isFloating>
+      <SelectionToolbar selection={selection}>
         <FloatingButton icon={Camera} label="Camera" onPress={openCamera} />
       </SelectionToolbar>
     </Screen>

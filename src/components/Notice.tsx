@@ -11,11 +11,14 @@ interface NoticeProps {
   detail?: string;
   action?: { label: string; onPress(): void };
   role?: 'alert';
+  /** Called by a tap on the message. */
+  onDismiss?(): void;
 }
 
 /** A tinted message box. */
-export function Notice({ tone, icon, title, detail, action, role }: NoticeProps) {
+export function Notice({ tone, icon, title, detail, action, role, onDismiss }: NoticeProps) {
   const { backgroundClassName, textClassName, color } = TONES[tone];
+  const MessageView = onDismiss ? Pressable : View;
   return (
     <View
       className={mergeClassNames(
@@ -23,13 +26,21 @@ export function Notice({ tone, icon, title, detail, action, role }: NoticeProps)
         backgroundClassName
       )}
     >
-      <Icon icon={icon} color={color} />
-      <View accessible role={role} className="flex-1 py-3">
-        <Text className={mergeClassNames('text-sm font-semibold', textClassName)}>{title}</Text>
-        {detail !== undefined && (
-          <Text className={mergeClassNames('text-sm', textClassName)}>{detail}</Text>
-        )}
-      </View>
+      <MessageView
+        accessible
+        role={role}
+        accessibilityHint={onDismiss && 'Closes this message'}
+        onPress={onDismiss}
+        className="flex-1 flex-row items-center gap-3 py-3"
+      >
+        <Icon icon={icon} color={color} />
+        <View className="flex-1">
+          <Text className={mergeClassNames('text-sm font-semibold', textClassName)}>{title}</Text>
+          {detail !== undefined && (
+            <Text className={mergeClassNames('text-sm', textClassName)}>{detail}</Text>
+          )}
+        </View>
+      </MessageView>
       {action && (
         <Pressable
           role="button"

@@ -23,7 +23,13 @@ export function OverlayHost({ children }: { children: ReactNode }) {
       {sheets.map((sheet) => (
         <BottomSheet key={sheet.key} sheet={sheet} isTopmost={sheet === topSheet} />
       ))}
-      {banner && <Banner content={banner} onDismiss={() => banner$.set(null)} />}
+      {banner && (
+        <Banner
+          content={banner}
+          isSheetOpen={topSheet !== undefined}
+          onDismiss={() => banner$.set(null)}
+        />
+      )}
     </View>
   );
 }

@@ -13,7 +13,7 @@ const AXE_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'];
 const IDLE_DURATION_MS = 150;
 const MAX_WAIT_MS = 3000;
 
-/** Approximates 200% system text. Large titles and tab labels are capped, as on a phone. */
+/** Approximates 200% system text. The last rules cap the text that fontScales.ts caps on a phone. */
 const LARGE_TEXT_CSS = `
   #root .text-xs { font-size: 24px; line-height: 32px }
   #root .text-sm { font-size: 28px; line-height: 40px }
@@ -21,7 +21,10 @@ const LARGE_TEXT_CSS = `
   #root .text-xl { font-size: 40px; line-height: 52px }
   #root .text-2xl { font-size: 48px; line-height: 60px }
   #root .text-3xl { font-size: 39px; line-height: 47px }
-  #root [role=tab] .text-xs { font-size: 16px; line-height: 21px }`;
+  #root .text-xl.tracking-tight { font-size: 26px; line-height: 36px }
+  #root [role=heading].text-base.shrink { font-size: 21px; line-height: 31px }
+  #root .text-xs.font-medium:not([role=alert]),
+  #root [aria-label^=Blooms] .justify-center > .text-xs { font-size: 16px; line-height: 21px }`;
 
 /** Waits until rendering and animation have stopped changing the DOM. */
 function waitUntilIdle(page) {

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBottomInset } from '@/hooks/useBottomInset';
 import { mergeClassNames } from '@/utils/mergeClassNames';
 
-const MIN_BOTTOM_PADDING = 10;
+export const BOTTOM_BAR_MIN_PADDING = 10;
 
 interface BottomBarProps {
   children: ReactNode;
@@ -12,14 +12,14 @@ interface BottomBarProps {
 
 /** A row of a screen's main actions, above the home indicator. */
 export function BottomBar({ children, className }: BottomBarProps) {
-  const insets = useSafeAreaInsets();
+  const { paddingBottom } = useBottomInset(BOTTOM_BAR_MIN_PADDING);
   return (
     <View
       className={mergeClassNames(
         'flex-row items-center gap-2 border-t border-outline bg-surface px-4 pt-2.5',
         className
       )}
-      style={{ paddingBottom: Math.max(insets.bottom, MIN_BOTTOM_PADDING) }}
+      style={{ paddingBottom }}
     >
       {children}
     </View>

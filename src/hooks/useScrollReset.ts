@@ -2,7 +2,7 @@ import type { LegendListRef } from '@legendapp/list/react-native';
 import { useEffect, useRef } from 'react';
 
 /** Returns the ref for a list that scrolls to its first row whenever `filterKey` changes. */
-export function useScrollReset(filterKey: string) {
+export function useScrollReset(filterKey: string | null) {
   const listRef = useRef<LegendListRef>(null);
 
   // biome-ignore lint/correctness/useExhaustiveDependencies: filterKey is the trigger.

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView } from 'react-native';
+import { ScrollView } from 'react-native';
 import { BackButton } from '@/components/BackButton';
 import { BottomBar } from '@/components/BottomBar';
 import { Button } from '@/components/Button';
+import { KeyboardAvoidingScreen } from '@/components/forms/KeyboardAvoidingScreen';
 import { NavigationBar } from '@/components/NavigationBar';
-import { Screen } from '@/components/Screen';
 
 interface FormScreenProps {
   title: string;
@@ -16,20 +16,17 @@ interface FormScreenProps {
 /** Scrolling fields above a submit button that stays clear of the keyboard. */
 export function FormScreen({ title, submitLabel, onSubmit, children }: FormScreenProps) {
   return (
-    <Screen>
-      {/* Android needs the padding too: an edge-to-edge window does not resize. */}
-      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-        <NavigationBar title={title} leading={<BackButton kind="close" />} />
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerClassName="gap-4 px-4 pb-6 pt-2"
-        >
-          {children}
-        </ScrollView>
-        <BottomBar>
-          <Button label={submitLabel} onPress={onSubmit} className="flex-1" />
-        </BottomBar>
-      </KeyboardAvoidingView>
-    </Screen>
+    <KeyboardAvoidingScreen>
+      <NavigationBar title={title} leading={<BackButton kind="close" />} />
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerClassName="gap-4 px-4 pb-6 pt-2"
+      >
+        {children}
+      </ScrollView>
+      <BottomBar>
+        <Button label={submitLabel} onPress={onSubmit} className="flex-1" />
+      </BottomBar>
+    </KeyboardAvoidingScreen>
   );
 }

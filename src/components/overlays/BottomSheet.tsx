@@ -4,6 +4,7 @@ import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-cont
 import { ErrorBoundary } from '@/components/ErrorBoundary';
 import { SheetHandle } from '@/components/overlays/SheetHandle';
 import type { Sheet } from '@/hooks/overlayStore';
+import { useBottomInset } from '@/hooks/useBottomInset';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { useSpringTransition } from '@/theme/useSpringTransition';
 
@@ -18,6 +19,7 @@ export function BottomSheet({ sheet, isTopmost }: BottomSheetProps) {
   const { isOpen, dismissSheet } = sheet;
   const insets = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
+  const { paddingBottom, keyboardVerticalOffset } = useBottomInset(MIN_EDGE_PADDING);
   const transition = useSpringTransition();
 
   useHardwareBack(isOpen, dismissSheet);
@@ -45,6 +47,7 @@ export function BottomSheet({ sheet, isTopmost }: BottomSheetProps) {
       </Motion.View>
       <KeyboardAvoidingView
         behavior="padding"
+        keyboardVerticalOffset={keyboardVerticalOffset}
         pointerEvents="box-none"
         style={{ flex: 1, justifyContent: 'flex-end', paddingTop: insets.top + MIN_EDGE_PADDING }}
       >
@@ -56,7 +59,7 @@ export function BottomSheet({ sheet, isTopmost }: BottomSheetProps) {
         >
           <View
             className="w-full max-w-xl shrink self-center rounded-t-3xl bg-surface"
-            style={{ paddingBottom: Math.max(insets.bottom, MIN_EDGE_PADDING) }}
+            style={{ paddingBottom }}
           >
             <SheetHandle onSwipeDown={dismissSheet} />
             <ErrorBoundary>{sheet.renderContent()}</ErrorBoundary>

@@ -10,6 +10,7 @@ import { SearchField } from '@/components/SearchField';
 import { DictionaryList } from '@/features/dictionary/DictionaryList';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useIsCompact } from '@/hooks/useIsCompact';
+import { useIsHeightCompact } from '@/hooks/useIsHeightCompact';
 import { getEntryCount } from '@/systems/dictionary/DictionarySearch';
 import { formatCount } from '@/utils/formatText';
 import { getCurrentMonth } from '@/utils/months';
@@ -17,6 +18,7 @@ import { getCurrentMonth } from '@/utils/months';
 export function DictionaryScreen() {
   const navigation = useNavigation();
   const isCompact = useIsCompact();
+  const isHeightCompact = useIsHeightCompact();
   const entryCount = useDatabaseQuery(getEntryCount);
   const filter$ = useObservable({ searchText: '', isBloomingOnly: false });
   const searchText = useValue(filter$.searchText);
@@ -25,17 +27,19 @@ export function DictionaryScreen() {
   return (
     <Screen>
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-        <LargeTitle
-          title="Dictionary"
-          subtitle={entryCount === undefined ? undefined : formatCount(entryCount, 'plant')}
-          actions={
-            <IconButton
-              icon={Plus}
-              label="New entry"
-              onPress={() => navigation.navigate('EntryEditor', {})}
-            />
-          }
-        />
+        {!isHeightCompact && (
+          <LargeTitle
+            title="Dictionary"
+            subtitle={entryCount === undefined ? undefined : formatCount(entryCount, 'plant')}
+            actions={
+              <IconButton
+                icon={Plus}
+                label="New entry"
+                onPress={() => navigation.navigate('EntryEditor', {})}
+              />
+            }
+          />
+        )}
         <SearchField
           label="Search the dictionary"
           placeholder={isCompact ? 'Name or family' : 'Scientific name, common name or family'}

@@ -1,12 +1,14 @@
 import { useObservable, useValue } from '@legendapp/state/react';
-import { Text, View } from 'react-native';
-import { Button } from '@/components/Button';
+import { View } from 'react-native';
+import { EmptyHint } from '@/components/EmptyHint';
 import { ListRow } from '@/components/ListRow';
+import { ChoiceSheet } from '@/components/overlays/ChoiceSheet';
 import { SearchField } from '@/components/SearchField';
 import { Thumbnail } from '@/components/Thumbnail';
 import { VirtualList } from '@/components/VirtualList';
 import { NewListRow } from '@/features/lists/home/NewListRow';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+import { useScrollReset } from '@/hooks/useScrollReset';
 import {
   filterPlantLists,
   getPlantListsInScope,
@@ -36,31 +38,28 @@ export function ListChoiceSheet({ title, onClose, ...scope }: ListChoiceSheetPro
   const lists = useDatabaseQuery(getPlantListsInScope, scope);
   const searchText$ = useObservable('');
   const searchText = useValue(searchText$);
+  const listRef = useScrollReset(searchText);
 
-  const emptyHint = (
-    <Text className="px-8 py-8 text-center text-base text-content-muted">
-      {searchText === '' ? 'No list to choose yet. Make one above.' : 'No lists match.'}
-    </Text>
+  const emptyHint =
+    searchText === '' ? 'No list to choose yet. Make one above.' : 'No lists match.';
+  const searchField = lists && lists.length > MAX_LISTS_WITHOUT_SEARCH && (
+    <SearchField
+      label="Search lists"
+      placeholder="List name or place"
+      value={searchText}
+      onChangeText={(text) => searchText$.set(text)}
+    />
+  );
+  const newListRow = quota && (
+    <View className="pt-2">
+      <NewListRow quota={quota} onPress={() => onClose({ kind: 'new', name: searchText })} />
+    </View>
   );
 
   return (
-    <View role="dialog" aria-label={title} className="h-[520px] shrink">
-      <View className="flex-row items-center gap-3 px-4 pb-3">
-        <Text role="heading" className="flex-1 text-xl font-semibold text-content">
-          {title}
-        </Text>
-        <Button label="Cancel" variant="text" onPress={onClose} />
-      </View>
-      {lists && lists.length > MAX_LISTS_WITHOUT_SEARCH && (
-        <SearchField
-          label="Search lists"
-          placeholder="List name or place"
-          value={searchText}
-          onChangeText={(text) => searchText$.set(text)}
-          className="mx-4 mb-3"
-        />
-      )}
+    <ChoiceSheet title={title} searchField={searchField} onDismiss={onClose}>
       <VirtualList
+        ref={listRef}
         rows={lists && filterPlantLists(lists, searchText)}
         keyExtractor={(list) => list.id}
         renderRow={(list) => (
@@ -72,13 +71,9 @@ export function ListChoiceSheet({ title, onClose, ...scope }: ListChoiceSheetPro
           />
         )}
         estimatedItemSize={60}
-        header={
-          quota && (
-            <NewListRow quota={quota} onPress={() => onClose({ kind: 'new', name: searchText })} />
-          )
-        }
-        emptyState={emptyHint}
+        header={newListRow}
+        emptyState={<EmptyHint text={emptyHint} />}
       />
-    </View>
+    </ChoiceSheet>
   );
 }

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
-import { Text } from 'react-native';
+import { Text, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { SheetContent } from '@/components/overlays/SheetContent';
@@ -28,11 +28,12 @@ export function NewListSheet({ initialName, quota, onClose }: NewListSheetProps)
     form.handleSubmit(async (fields) => onClose(await createPlantList(database, fields)))
   );
 
+  // Stacked buttons would leave no room for the field above the keyboard of a 568 pt phone.
   const buttons = (
-    <>
-      <Button label="Create list" onPress={submitForm} />
-      <Button label="Cancel" variant="secondary" onPress={onClose} />
-    </>
+    <View className="flex-row gap-3">
+      <Button label="Cancel" variant="secondary" onPress={onClose} className="min-w-28" />
+      <Button label="Create list" onPress={submitForm} className="flex-1" />
+    </View>
   );
   return (
     <SheetContent title="New list" footer={buttons}>

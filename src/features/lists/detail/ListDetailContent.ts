@@ -1,4 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { LegendListRef } from '@legendapp/list/react-native';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import type { IconAction } from '@/components/IconButton';
 import type { PagedRows } from '@/hooks/usePagedQuery';
 
@@ -14,4 +15,5 @@ export interface ListDetailContent<Row extends { id: string }> extends PagedRows
   toolbar?: ReactNode;
   /** Fixed above the rows in place of the cover and toggle, to leave room for the keyboard. */
   searchBar?: ReactNode;
+  listRef?: Ref<LegendListRef>;
 }

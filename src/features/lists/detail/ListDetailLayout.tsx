@@ -49,6 +49,7 @@ export function ListDetailLayout<Row extends { id: string }>({
         <View style={{ paddingTop: insets.top + NAVIGATION_BAR_HEIGHT }}>{content.searchBar}</View>
       )}
       <VirtualList
+        ref={content.listRef}
         rows={content.rows}
         keyExtractor={(row) => row.id}
         renderRow={content.renderRow}

@@ -29,6 +29,7 @@ export function ListForm({ list }: { list: PlantListDetails | null }) {
         autoFocus={!list}
         autoCapitalize="words"
         enterKeyHint="next"
+        submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('place')}
       />
       <FormTextField
@@ -37,6 +38,7 @@ export function ListForm({ list }: { list: PlantListDetails | null }) {
         label="Place (optional)"
         autoCapitalize="words"
         enterKeyHint="next"
+        submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('description')}
       />
       <FormTextField

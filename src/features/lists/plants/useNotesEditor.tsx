@@ -5,6 +5,7 @@ import { FormTextField } from '@/components/forms/FormTextField';
 import { SheetContent } from '@/components/overlays/SheetContent';
 import { useConfirmation } from '@/components/overlays/useConfirmation';
 import { useAction } from '@/hooks/useAction';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import { useRuntime } from '@/hooks/useRuntime';
 import { listPlantSchema } from '@/systems/lists/ListPlantSchema';
 import { updateListPlantNotes } from '@/systems/lists/ListPlants';
@@ -24,6 +25,8 @@ export function useNotesEditor(plant: ListPlant): () => Promise<void> {
   // The form outlives the sheet, so a sheet that is dismissed by accident reopens with its text.
   const form = useForm({ resolver: zodResolver(listPlantSchema) });
   const savedNotes = plant.notes ?? '';
+  // The whole field must fit above the keyboard, or the caret would leave the visible area.
+  const fieldClassName = useIsCompact() ? 'h-24 min-h-24' : 'max-h-48';
 
   const saveNotes = useAction((onSaved: () => void) =>
     form.handleSubmit(async (fields) => {
@@ -46,7 +49,7 @@ export function useNotesEditor(plant: ListPlant): () => Promise<void> {
           placeholder="Where it grows, how many, what to look for"
           multiline
           autoFocus
-          className="max-h-48"
+          className={fieldClassName}
         />
       </SheetContent>
     ));

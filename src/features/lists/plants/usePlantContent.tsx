@@ -9,6 +9,7 @@ import { PlantEmptyState } from '@/features/lists/plants/PlantEmptyState';
 import { PlantSearchBar } from '@/features/lists/plants/PlantSearchBar';
 import { useAddPlant } from '@/features/lists/plants/useAddPlant';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
+import { useScrollReset } from '@/hooks/useScrollReset';
 import { useSortOrder } from '@/hooks/useSortOrder';
 import {
   type ChecklistFilter,
@@ -30,6 +31,7 @@ export function usePlantContent(
   // A filter applies only while its chips are shown.
   const checklistFilter = isSearching || list.plantCount === 0 ? 'all' : selectedFilter;
   const { sortOrder, setSortOrder } = useSortOrder();
+  const listRef = useScrollReset(searchText);
   const addPlant = useAddPlant(list.id);
   const plants = usePagedQuery(getListPlantPage, {
     listId: list.id,
@@ -40,6 +42,7 @@ export function usePlantContent(
 
   return {
     ...plants,
+    listRef,
     rows: useSectionRows(plants.rows),
     renderRow: (plant) => <ListPlantRow plant={plant} />,
     controls: (

@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { Pressable, Text, View } from 'react-native';
 import { Icon } from '@/components/Icon';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import { mergeClassNames } from '@/utils/mergeClassNames';
 
 interface ChipProps {
@@ -12,6 +13,7 @@ interface ChipProps {
 }
 
 export function Chip({ label, onPress, icon, isSelected }: ChipProps) {
+  const isCompact = useIsCompact();
   return (
     <Pressable
       role={isSelected === undefined ? 'button' : 'radio'}
@@ -22,6 +24,7 @@ export function Chip({ label, onPress, icon, isSelected }: ChipProps) {
       <View
         className={mergeClassNames(
           'flex-row items-center justify-center gap-1.5 rounded-full bg-surface-raised px-3 py-1.5',
+          isCompact && 'px-2',
           isSelected && 'bg-accent-subtle'
         )}
       >

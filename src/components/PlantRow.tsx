@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { ListRow } from '@/components/ListRow';
 import { SectionLabel } from '@/components/SectionLabel';
 import { Thumbnail } from '@/components/Thumbnail';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { PlantSummary } from '@/systems/dictionary/PlantSummaries';
 
 interface PlantRowProps {
@@ -24,6 +25,7 @@ export function PlantRow({
   accessory,
   sectionLabel,
 }: PlantRowProps) {
+  const isLargeText = useIsLargeText();
   const thumbnailClassName = size === 'large' ? 'h-14 w-14' : 'h-12 w-12';
   return (
     <View>
@@ -35,7 +37,11 @@ export function PlantRow({
           title={plant.scientificName}
           titleClassName="italic"
           subtitle={plant.commonNames.join(', ')}
-          leading={<Thumbnail filePath={plant.pictureFilePath} className={thumbnailClassName} />}
+          leading={
+            !isLargeText && (
+              <Thumbnail filePath={plant.pictureFilePath} className={thumbnailClassName} />
+            )
+          }
           trailing={trailing}
           onPress={onPress}
           className={accessory ? 'flex-1 pr-0' : 'flex-1'}

@@ -22,7 +22,7 @@ export function ToolbarButton({
       disabled={isDisabled}
       onPress={() => onPress()}
       className={mergeClassNames(
-        'min-h-11 flex-1 items-center gap-1 active:opacity-60',
+        'min-h-11 flex-1 items-center gap-1 px-0.5 active:opacity-60',
         isDisabled && 'opacity-40'
       )}
     >

@@ -7,7 +7,7 @@ import { NAVIGATION_BAR_HEIGHT } from '@/components/NavigationBar';
 
 interface CoverHeaderProps {
   filePath: string | null;
-  /** White text at the bottom edge. */
+  /** A `CoverCaption`. */
   children?: ReactNode;
 }
 
@@ -17,7 +17,7 @@ export function CoverHeader({ filePath, children }: CoverHeaderProps) {
   const minHeight = useCoverHeight();
   return (
     <View
-      className="justify-end px-4 pb-3"
+      className="justify-end"
       style={{ minHeight, paddingTop: insets.top + NAVIGATION_BAR_HEIGHT }}
     >
       <CoverImage filePath={filePath} variant="header" />

@@ -1,11 +1,13 @@
 import Sprout from 'lucide-react-native/icons/sprout';
 import { Image, View } from 'react-native';
+import { PictureGradient } from '@/components/covers/PictureGradient';
 import { Icon } from '@/components/Icon';
-import { PictureGradient } from '@/components/PictureGradient';
 import { Thumbnail } from '@/components/Thumbnail';
 import { useServices } from '@/hooks/useRuntime';
 import { getOriginalPath } from '@/systems/pictures/PictureFiles';
 import { ThemeProvider } from '@/theme/ThemeProvider';
+
+const STATUS_BAR_OPACITIES = [0.5, 0, 0, 0];
 
 interface CoverImageProps {
   /** A `Picture.filePath`. Null shows a tinted tile. */
@@ -14,7 +16,7 @@ interface CoverImageProps {
   variant: 'card' | 'header';
 }
 
-/** Fills its parent with a background that is dark enough for white text in both themes. */
+/** Fills its parent with a picture. Text on it goes in a `CoverCaption`. */
 export function CoverImage({ filePath, variant }: CoverImageProps) {
   const { files } = useServices();
   const isHeader = variant === 'header';
@@ -43,7 +45,7 @@ export function CoverImage({ filePath, variant }: CoverImageProps) {
           className="absolute inset-0"
         />
       )}
-      <PictureGradient topOpacity={isHeader ? 0.5 : 0} />
+      {isHeader && <PictureGradient opacities={STATUS_BAR_OPACITIES} />}
     </View>
   );
 }

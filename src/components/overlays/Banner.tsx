@@ -3,11 +3,13 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect, useEffectEvent } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { NAVIGATION_BAR_HEIGHT } from '@/components/NavigationBar';
 import { Notice } from '@/components/Notice';
+import { TONES } from '@/components/tones';
 import type { BannerContent } from '@/hooks/overlayStore';
+import { usePalette } from '@/theme/ThemeProvider';
 import { useSpringTransition } from '@/theme/useSpringTransition';
 import { joinDetails } from '@/utils/formatText';
 
@@ -31,6 +33,7 @@ interface BannerProps {
 export function Banner({ content, isSheetOpen, onDismiss }: BannerProps) {
   const { icon = DEFAULT_ICONS[content.tone], action } = content;
   const insets = useSafeAreaInsets();
+  const borderColor = usePalette()[TONES[content.tone].color];
   const transition = useSpringTransition();
   const handleTimeout = useEffectEvent(onDismiss);
   const isPlainConfirmation = content.tone === 'success' && !action;
@@ -55,7 +58,14 @@ export function Banner({ content, isSheetOpen, onDismiss }: BannerProps) {
       transition={transition}
       style={{ position: 'absolute', top, left: 12, right: 12 }}
     >
-      <View className="rounded-2xl" style={{ boxShadow: '0 4px 16px rgba(0, 0, 0, 0.2)' }}>
+      <View
+        className="rounded-2xl"
+        style={{
+          borderColor,
+          borderWidth: StyleSheet.hairlineWidth,
+          boxShadow: '0 4px 16px rgba(0, 0, 0, 0.2)',
+        }}
+      >
         <Notice
           {...content}
           role="alert"

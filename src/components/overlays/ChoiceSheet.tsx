@@ -4,6 +4,7 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { Button } from '@/components/Button';
 import { Thumbnail } from '@/components/Thumbnail';
 import { useIsHeightCompact } from '@/hooks/useIsHeightCompact';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { TITLE_MAX_FONT_SCALE } from '@/theme/fontScales';
 
 const MAX_HEIGHT = 520;
@@ -37,13 +38,14 @@ export function ChoiceSheet({
 }: ChoiceSheetProps) {
   const height = Math.min(MAX_HEIGHT, useSafeAreaFrame().height * MAX_HEIGHT_RATIO);
   const isTitleShown = !useIsHeightCompact();
+  const isLargeText = useIsLargeText();
   const dismissButton = <Button label={dismissLabel} variant="text" onPress={onDismiss} />;
 
   return (
     <View role="dialog" aria-label={title} className="shrink" style={{ height }}>
       {isTitleShown && (
         <View className="flex-row items-center gap-3 px-4 pb-3">
-          {pictureFilePath !== undefined && (
+          {pictureFilePath !== undefined && !isLargeText && (
             <Thumbnail filePath={pictureFilePath} className="h-16 w-16" />
           )}
           <View className="flex-1">

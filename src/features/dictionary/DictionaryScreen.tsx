@@ -47,7 +47,7 @@ export function DictionaryScreen() {
           onChangeText={(text) => filter$.searchText.set(text)}
           className="mx-4"
         />
-        <View role="radiogroup" aria-label="Show" className="flex-row gap-2 px-4 pt-1">
+        <View role="radiogroup" aria-label="Show" className="flex-row flex-wrap gap-x-2 px-4 pt-1">
           <Chip
             label="All"
             isSelected={!isBloomingOnly}

@@ -1,13 +1,11 @@
 import { useObservable, useValue } from '@legendapp/state/react';
-import Plus from 'lucide-react-native/icons/plus';
-import { Badge } from '@/components/Badge';
 import { EmptyHint } from '@/components/EmptyHint';
-import { IconTile } from '@/components/IconTile';
-import { ListRow } from '@/components/ListRow';
 import { ChoiceSheet, type ChoiceSheetHeading } from '@/components/overlays/ChoiceSheet';
 import { PlantRow } from '@/components/PlantRow';
 import { SearchField } from '@/components/SearchField';
 import { VirtualList } from '@/components/VirtualList';
+import { InListBadge } from '@/features/dictionary/choice/InListBadge';
+import { NewPlantRow } from '@/features/dictionary/choice/NewPlantRow';
 import { usePlantChoiceRows } from '@/features/dictionary/choice/usePlantChoiceRows';
 import { PlantLookupButton } from '@/features/dictionary/links/PlantLookupButton';
 import { formatNewPlantName } from '@/features/dictionary/search/formatNewPlantName';
@@ -51,13 +49,7 @@ export function PlantChoiceSheet({
   const normalizedName = foldName(searchText);
   const isNameListed = rows?.some((plant) => foldName(plant.scientificName) === normalizedName);
   const newPlantRow = newName !== undefined && !isNameListed && (
-    <ListRow
-      title={`Add “${newName}” as a new plant`}
-      titleClassName="font-semibold text-accent"
-      leading={<IconTile icon={Plus} className="h-10 w-12 rounded-lg" />}
-      onPress={() => createPlant(newName)}
-      className="border-t border-outline pb-0 pt-2"
-    />
+    <NewPlantRow scientificName={newName} onPress={() => createPlant(newName)} />
   );
   const emptyHint =
     newName === undefined
@@ -82,9 +74,7 @@ export function PlantChoiceSheet({
           <PlantRow
             plant={plant}
             sectionLabel={plant.sectionLabel}
-            trailing={
-              isAddingToList && plant.listId !== null && <Badge label="In list" tone="success" />
-            }
+            trailing={isAddingToList && plant.listId !== null && <InListBadge />}
             accessory={<PlantLookupButton scientificName={plant.scientificName} />}
             onPress={() => onClose(plant)}
           />

@@ -14,7 +14,7 @@ export function PlantLinks({ scientificName }: { scientificName: string }) {
       {links.map((link) => (
         <Chip key={link.label} {...link} />
       ))}
-      {!isOnline && <Badge label="Offline" tone="warning" icon={WifiOff} />}
+      {!isOnline && <Badge label="Offline" tone="warning" icon={WifiOff} className="my-1.5" />}
     </View>
   );
 }

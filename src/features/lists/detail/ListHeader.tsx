@@ -1,4 +1,5 @@
 import { Text } from 'react-native';
+import { CoverCaption } from '@/components/covers/CoverCaption';
 import { CoverHeader } from '@/components/covers/CoverHeader';
 import { ExpandableText } from '@/components/ExpandableText';
 import { TitleText } from '@/components/TitleText';
@@ -13,10 +14,12 @@ export function ListHeader({ list }: { list: PlantListDetails }) {
   return (
     <>
       <CoverHeader filePath={list.coverFilePath}>
-        <TitleText className="text-on-picture">{list.name}</TitleText>
-        <Text className="mt-0.5 text-sm text-on-picture">
-          {joinDetails(list.place, dayRange, formatCount(list.pictureCount, 'picture'))}
-        </Text>
+        <CoverCaption hasPicture={list.coverFilePath !== null}>
+          <TitleText className="text-on-picture">{list.name}</TitleText>
+          <Text className="mt-0.5 text-sm text-on-picture">
+            {joinDetails(list.place, dayRange, formatCount(list.pictureCount, 'picture'))}
+          </Text>
+        </CoverCaption>
       </CoverHeader>
       {list.description !== null && (
         <ExpandableText text={list.description} className="px-4 pt-3" />

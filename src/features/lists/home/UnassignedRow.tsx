@@ -18,7 +18,7 @@ function formatSubtitle(pictureCount: number): string {
 
 export function UnassignedRow() {
   const navigation = useNavigation();
-  const thumbnailCount = useIsCompact() ? 1 : 3;
+  const thumbnailCount = useIsCompact() ? 0 : 3;
   const preview = useDatabaseQuery(getUnassignedPreview, thumbnailCount);
 
   const trailing = (

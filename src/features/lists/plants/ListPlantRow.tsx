@@ -41,7 +41,7 @@ export function ListPlantRow({ plant }: { plant: SectionRow<ListPlantSummary> })
   return (
     <PlantRow
       plant={plant}
-      size="large"
+      size={isCompact ? 'regular' : 'large'}
       sectionLabel={plant.sectionLabel}
       trailing={isSeen || pictureCount > 0 ? <PictureCount count={pictureCount} /> : notYetLabel}
       accessory={checkbox}

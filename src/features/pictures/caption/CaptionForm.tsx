@@ -25,7 +25,6 @@ export function CaptionForm({ picture }: { picture: Picture }) {
 
   return (
     <FormScreen title="Caption" submitLabel="Save caption" onSubmit={submitForm}>
-      <Thumbnail filePath={picture.filePath} className="h-28 w-28 self-center" />
       <FormTextField
         control={form.control}
         name="caption"
@@ -34,6 +33,8 @@ export function CaptionForm({ picture }: { picture: Picture }) {
         autoFocus
         multiline
       />
+      {/* Below the field, which must stay in view above the keyboard of a short phone. */}
+      <Thumbnail filePath={picture.filePath} className="h-40 w-40 self-center" />
     </FormScreen>
   );
 }

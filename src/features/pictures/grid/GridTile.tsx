@@ -18,6 +18,8 @@ export function GridTile({ picture, sequence, selection }: GridTileProps) {
   const isSelected = useValue(() =>
     selection?.isActive() ? selection.getSelectedIds().has(picture.id) : undefined
   );
+  const isPlantNamedAbove =
+    picture.section?.field === 'entryId' || Boolean(sequence.filter.entryId);
 
   function handlePress(tileFrame?: Rectangle) {
     if (selection?.isActive()) {
@@ -30,7 +32,7 @@ export function GridTile({ picture, sequence, selection }: GridTileProps) {
   return (
     <PictureTile
       picture={picture}
-      captionField={picture.section?.field === 'entryId' ? 'date' : 'name'}
+      captionField={isPlantNamedAbove ? 'date' : 'name'}
       isSelected={isSelected}
       onPress={handlePress}
       onLongPress={selection && (() => selection.setPicturesSelected([picture.id], true))}

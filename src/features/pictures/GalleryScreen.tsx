@@ -11,9 +11,9 @@ import { useCamera } from '@/features/pictures/capture/useCamera';
 import { GroupingControl } from '@/features/pictures/GroupingControl';
 import { SectionedGrid } from '@/features/pictures/grid/SectionedGrid';
 import { PictureHeaderActions } from '@/features/pictures/PictureHeaderActions';
-import { createPictureSelection } from '@/features/pictures/selection/PictureSelection';
 import { SelectionHeader } from '@/features/pictures/selection/SelectionHeader';
 import { SelectionToolbar } from '@/features/pictures/selection/SelectionToolbar';
+import { createSelection } from '@/hooks/createSelection';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useSortOrder } from '@/hooks/useSortOrder';
 import { getGalleryCounts } from '@/systems/pictures/PictureQueries';
@@ -29,7 +29,7 @@ const EMPTY_STATE = {
 export function GalleryScreen({ navigation }: BottomTabScreenProps<TabRoutes, 'Gallery'>) {
   const counts = useDatabaseQuery(getGalleryCounts);
   const { sortOrder, setSortOrder } = useSortOrder();
-  const [selection] = useState(createPictureSelection);
+  const [selection] = useState(createSelection);
   const openCamera = useCamera({});
 
   // The selection toolbar replaces the tab bar.

@@ -12,9 +12,9 @@ import { useCamera } from '@/features/pictures/capture/useCamera';
 import { GroupingControl } from '@/features/pictures/GroupingControl';
 import { SectionedGrid } from '@/features/pictures/grid/SectionedGrid';
 import { PictureHeaderActions } from '@/features/pictures/PictureHeaderActions';
-import { createPictureSelection } from '@/features/pictures/selection/PictureSelection';
 import { SelectionHeader } from '@/features/pictures/selection/SelectionHeader';
 import { SelectionToolbar } from '@/features/pictures/selection/SelectionToolbar';
+import { createSelection } from '@/hooks/createSelection';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useLeaveWhenDeleted } from '@/hooks/useLeaveWhenDeleted';
 import { useSortOrder } from '@/hooks/useSortOrder';
@@ -37,7 +37,7 @@ export function ListPicturesScreen({ route }: ScreenProps<'ListPictures'>) {
   const { listId, isUnlabelledOnly = false } = route.params;
   const list = useDatabaseQuery(getPlantListDetails, listId);
   const { sortOrder, setSortOrder } = useSortOrder();
-  const [selection] = useState(createPictureSelection);
+  const [selection] = useState(createSelection);
   const openCamera = useCamera({ listId });
   useLeaveWhenDeleted(list === null);
 

@@ -7,9 +7,9 @@ import { LargeTitle } from '@/components/LargeTitle';
 import { NavigationBar } from '@/components/NavigationBar';
 import { SelectableTileList } from '@/features/pictures/grid/SelectableTileList';
 import { PictureHeaderActions } from '@/features/pictures/PictureHeaderActions';
-import { createPictureSelection } from '@/features/pictures/selection/PictureSelection';
 import { SelectionHeader } from '@/features/pictures/selection/SelectionHeader';
 import { SelectionToolbar } from '@/features/pictures/selection/SelectionToolbar';
+import { createSelection } from '@/hooks/createSelection';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import type { PlantListSummary } from '@/systems/lists/PlantListQueries';
 import { getPicturePage } from '@/systems/pictures/PictureQueries';
@@ -32,7 +32,7 @@ function formatSubtitle(pictureCount: number): string {
 export function UnassignedPictures({ list }: { list: PlantListSummary }) {
   const filter = { listId: list.id };
   const pictures = usePagedQuery(getPicturePage, filter);
-  const [selection] = useState(createPictureSelection);
+  const [selection] = useState(createSelection);
 
   return (
     <>

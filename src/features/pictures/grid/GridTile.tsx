@@ -2,14 +2,14 @@ import { useValue } from '@legendapp/state/react';
 import { useNavigation } from '@react-navigation/native';
 import { PictureTile } from '@/components/PictureTile';
 import type { GridPicture } from '@/features/pictures/grid/gridRows';
-import type { PictureSelection } from '@/features/pictures/selection/PictureSelection';
+import type { Selection } from '@/hooks/createSelection';
 import type { PictureSequence } from '@/systems/pictures/PictureSequences';
 import type { Rectangle } from '@/types/Geometry';
 
 interface GridTileProps {
   picture: GridPicture;
   sequence: PictureSequence;
-  selection?: PictureSelection;
+  selection?: Selection;
 }
 
 /** A tap opens the picture, or toggles it in selection mode. */
@@ -23,7 +23,7 @@ export function GridTile({ picture, sequence, selection }: GridTileProps) {
 
   function handlePress(tileFrame?: Rectangle) {
     if (selection?.isActive()) {
-      selection.setPicturesSelected([picture.id], !isSelected);
+      selection.setIdsSelected([picture.id], !isSelected);
     } else {
       navigation.navigate('PictureDetail', { ...sequence, pictureId: picture.id, tileFrame });
     }
@@ -35,7 +35,7 @@ export function GridTile({ picture, sequence, selection }: GridTileProps) {
       captionField={isPlantNamedAbove ? 'date' : 'name'}
       isSelected={isSelected}
       onPress={handlePress}
-      onLongPress={selection && (() => selection.setPicturesSelected([picture.id], true))}
+      onLongPress={selection && (() => selection.setIdsSelected([picture.id], true))}
     />
   );
 }

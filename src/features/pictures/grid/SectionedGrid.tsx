@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { SelectableTileList } from '@/features/pictures/grid/SelectableTileList';
-import type { PictureSelection } from '@/features/pictures/selection/PictureSelection';
+import type { Selection } from '@/hooks/createSelection';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { getSectionedPicturePage } from '@/systems/pictures/PictureSections';
 import type { PictureSequence } from '@/systems/pictures/PictureSequences';
 
 interface SectionedGridProps {
   sequence: PictureSequence;
-  selection: PictureSelection;
+  selection: Selection;
   emptyState: ReactNode;
 }
 

@@ -3,11 +3,11 @@ import { useMemo, useRef } from 'react';
 import { createDragTarget } from '@/features/pictures/grid/createDragTarget';
 import { TileList, type TileListProps } from '@/features/pictures/grid/TileList';
 import { useCellSize } from '@/features/pictures/grid/useCellSize';
-import type { PictureSelection } from '@/features/pictures/selection/PictureSelection';
 import { SelectionDragArea } from '@/features/pictures/selection/SelectionDragArea';
+import type { Selection } from '@/hooks/createSelection';
 
 interface SelectableTileListProps extends Omit<TileListProps, 'header' | 'ref'> {
-  selection: PictureSelection;
+  selection: Selection;
 }
 
 export function SelectableTileList(props: SelectableTileListProps) {

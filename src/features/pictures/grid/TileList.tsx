@@ -12,7 +12,7 @@ import {
 } from '@/features/pictures/grid/gridRows';
 import { SectionHeader } from '@/features/pictures/grid/SectionHeader';
 import { useCellSize } from '@/features/pictures/grid/useCellSize';
-import type { PictureSelection } from '@/features/pictures/selection/PictureSelection';
+import type { Selection } from '@/hooks/createSelection';
 import type { PagedRows } from '@/hooks/usePagedQuery';
 import type { PictureSequence } from '@/systems/pictures/PictureSequences';
 
@@ -21,7 +21,7 @@ export interface TileListProps {
   pictures: PagedRows<GridPicture>;
   sequence: PictureSequence;
   columnCount: number;
-  selection?: PictureSelection;
+  selection?: Selection;
   header?: ReactNode;
   emptyState: ReactNode;
   ref?: Ref<LegendListRef>;

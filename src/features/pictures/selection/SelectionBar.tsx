@@ -4,7 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { NavigationBar } from '@/components/NavigationBar';
-import type { PictureSelection } from '@/features/pictures/selection/PictureSelection';
+import type { Selection } from '@/hooks/createSelection';
 import { useAction } from '@/hooks/useAction';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
@@ -14,7 +14,7 @@ import type { PictureFilter } from '@/types/Models';
 import { formatNumber } from '@/utils/formatText';
 
 interface SelectionBarProps {
-  selection: PictureSelection;
+  selection: Selection;
   filter: PictureFilter;
 }
 
@@ -25,7 +25,7 @@ export function SelectionBar({ selection, filter }: SelectionBarProps) {
   useHardwareBack(useIsFocused(), selection.endSelection);
 
   const selectAll = useAction(async () => {
-    selection.setPicturesSelected(await getPictureIds(database, filter), true);
+    selection.setIdsSelected(await getPictureIds(database, filter), true);
   });
 
   return (

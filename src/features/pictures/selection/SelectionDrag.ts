@@ -1,4 +1,4 @@
-import type { PictureSelection } from '@/features/pictures/selection/PictureSelection';
+import type { Selection } from '@/hooks/createSelection';
 import type { Point } from '@/types/Geometry';
 
 /** Within this distance of the grid's top or bottom edge, a drag scrolls the grid. */
@@ -32,7 +32,7 @@ function getAutoScrollDistance(y: number, viewportHeight: number): number {
 }
 
 /** Selects every picture between the tile where a drag began and the tile under the pointer. */
-export function createSelectionDrag(selection: PictureSelection, target: DragTarget) {
+export function createSelectionDrag(selection: Selection, target: DragTarget) {
   let origin: Point = { x: 0, y: 0 };
   let pointer = origin;
   let anchor: DragAnchor | null = null;
@@ -49,7 +49,7 @@ export function createSelectionDrag(selection: PictureSelection, target: DragTar
     const rangeIds = target
       .getPictureIds()
       .slice(Math.min(anchor.index, index), Math.max(anchor.index, index) + 1);
-    selection.setPicturesSelected(rangeIds, anchor.isSelecting, anchor.initialIds);
+    selection.setIdsSelected(rangeIds, anchor.isSelecting, anchor.initialIds);
   }
 
   function scrollNearEdge() {

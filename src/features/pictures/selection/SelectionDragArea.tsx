@@ -3,14 +3,14 @@ import { type ReactNode, useEffect, useMemo } from 'react';
 import { View } from 'react-native';
 import { GestureDetector, useCompetingGestures, usePanGesture } from 'react-native-gesture-handler';
 import { LONG_PRESS_DURATION_MS } from '@/components/PictureTile';
-import type { PictureSelection } from '@/features/pictures/selection/PictureSelection';
 import { createSelectionDrag, type DragTarget } from '@/features/pictures/selection/SelectionDrag';
+import type { Selection } from '@/hooks/createSelection';
 
 /** A touch that first moves this far sideways selects. One that first moves vertically scrolls. */
 const TOUCH_SLOP = 10;
 
 interface SelectionDragAreaProps {
-  selection: PictureSelection;
+  selection: Selection;
   target: DragTarget;
   children: ReactNode;
 }

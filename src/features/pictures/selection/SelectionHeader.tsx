@@ -1,12 +1,12 @@
 import { useValue } from '@legendapp/state/react';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
-import type { PictureSelection } from '@/features/pictures/selection/PictureSelection';
 import { SelectionBar } from '@/features/pictures/selection/SelectionBar';
+import type { Selection } from '@/hooks/createSelection';
 import type { PictureFilter } from '@/types/Models';
 
 interface SelectionHeaderProps {
-  selection: PictureSelection;
+  selection: Selection;
   filter: PictureFilter;
   /** The screen's header outside selection mode. */
   children: ReactNode;

@@ -5,12 +5,12 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { BottomBar } from '@/components/BottomBar';
 import { ToolbarButton } from '@/components/ToolbarButton';
-import type { PictureSelection } from '@/features/pictures/selection/PictureSelection';
 import { type PictureAction, usePictureActions } from '@/features/pictures/usePictureActions';
+import type { Selection } from '@/hooks/createSelection';
 import { useAction } from '@/hooks/useAction';
 
 interface SelectionToolbarProps {
-  selection: PictureSelection;
+  selection: Selection;
   /** The list that all of the screen's pictures are in. */
   listId?: string;
   /** The screen's main action outside selection mode. */

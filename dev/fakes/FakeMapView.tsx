@@ -30,7 +30,7 @@ export function FakeMapView(props: MapViewProps) {
         ))}
       </View>
       {isInteractive && (
-        <View className="absolute right-4 gap-2 pt-0.5" style={{ top: topInset }}>
+        <View className="absolute right-4 gap-2 pt-2" style={{ top: topInset }}>
           <IconButton icon={Plus} label="Zoom in" onPress={() => changeZoom(1)} />
           <IconButton icon={Minus} label="Zoom out" onPress={() => changeZoom(-1)} />
         </View>

@@ -28,7 +28,12 @@ export function useOpenInMaps(): (coordinates: Coordinates) => Promise<void> {
 
   function createMenuItem(link: MapLink): MenuItem {
     return link.isWebsite
-      ? { icon: Globe, label: link.appName, value: 'Website', onPress: () => openWebsite(link.url) }
+      ? {
+          icon: Globe,
+          label: link.appName,
+          detail: 'Website',
+          onPress: () => openWebsite(link.url),
+        }
       : { icon: MapIcon, label: link.appName, onPress: () => openApp(link) };
   }
 

@@ -1,16 +1,12 @@
-import Sprout from 'lucide-react-native/icons/sprout';
 import { Text, View } from 'react-native';
 import { Badge } from '@/components/Badge';
-import { IconTile } from '@/components/IconTile';
 import { ReviewRow } from '@/features/import/review/ReviewRow';
-import { useIsCompact } from '@/hooks/useIsCompact';
 import type { PlantPreview } from '@/systems/import/DraftPreview';
 import { formatExcerpt } from '@/systems/import/table/CellExcerpts';
 import { formatCount, joinDetails } from '@/utils/formatText';
 
 export function PlantPreviewRow({ plant }: { plant: PlantPreview }) {
   const { entry, notes, markerCount, isNew } = plant;
-  const isCompact = useIsCompact();
   const detail = joinDetails(
     entry.commonNames.join(', '),
     entry.family,
@@ -19,7 +15,6 @@ export function PlantPreviewRow({ plant }: { plant: PlantPreview }) {
   );
   return (
     <ReviewRow scientificName={entry.scientificName}>
-      {!isCompact && <IconTile icon={Sprout} tone="neutral" />}
       <View className="flex-1">
         <Text numberOfLines={3} className="text-base font-medium italic leading-5 text-content">
           {entry.scientificName}

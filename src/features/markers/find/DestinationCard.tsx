@@ -9,7 +9,7 @@ export function DestinationCard({ destination }: { destination: Destination }) {
   const isTitlePlantName = title === scientificName;
   return (
     <View className="gap-2.5 rounded-2xl bg-surface-raised p-3">
-      <View className="flex-row items-center gap-3">
+      <View className="flex-row items-start gap-3">
         <MarkerImage kind={destination.kind} pictureFilePath={destination.pictureFilePath} />
         <View className="flex-1">
           <Text

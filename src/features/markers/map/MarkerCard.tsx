@@ -52,7 +52,9 @@ export function MarkerCard({ marker, onClose, onHeightChange }: MarkerCardProps)
         <SheetHandle onSwipeDown={onClose} />
         <ScrollView alwaysBounceVertical={false} contentContainerClassName="gap-2 px-4">
           <View className="flex-row items-center gap-3">
-            <MarkerImage kind={marker.kind} pictureFilePath={marker.pictureFilePath} />
+            {!isCompact && (
+              <MarkerImage kind={marker.kind} pictureFilePath={marker.pictureFilePath} />
+            )}
             <MarkerSummary marker={marker} />
             <IconButton
               icon={Pencil}

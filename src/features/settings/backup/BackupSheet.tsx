@@ -37,12 +37,6 @@ export function BackupSheet({ counts, privateMarkerCount, onConfirm }: BackupShe
       <Text className="text-base text-content-muted">
         Save it to cloud storage or a drive, so it is safe if you lose this phone.
       </Text>
-      <Notice
-        tone="warning"
-        icon={Lock}
-        title={privacyTitle}
-        detail="The file also shows where your pictures were taken, so keep it to yourself."
-      />
       {plan && plan.missingPictureCount > 0 && (
         <Notice
           tone="danger"
@@ -51,6 +45,12 @@ export function BackupSheet({ counts, privateMarkerCount, onConfirm }: BackupShe
           detail={`Florula can’t find the ${plan.missingPictureCount === 1 ? 'original' : 'originals'} on this phone.`}
         />
       )}
+      <Notice
+        tone="warning"
+        icon={Lock}
+        title={privacyTitle}
+        detail="The file also shows where your pictures were taken, so keep it to yourself."
+      />
       <LibraryCountRows counts={counts} />
     </SheetContent>
   );

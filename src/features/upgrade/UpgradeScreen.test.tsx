@@ -1,7 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { advanceTime, pressButton, renderApp, settleApp } from 'test/helpers/renderApp';
-import { createTestDevice } from 'test/helpers/testDevice';
+import { createTestContext, createTestDevice } from 'test/helpers/testDevice';
+import { createTestPicture } from 'test/helpers/testRecords';
+import { createPlantList } from '@/systems/lists/PlantLists';
 
 async function openUpgrade(state) {
   const device = await renderApp(createTestDevice(state));
@@ -38,6 +40,22 @@ test('a purchase returns to the previous screen', async () => {
   expect(getAlert('Unlimited lists unlocked')).toBeOnTheScreen();
   expect(screen.getByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
   expect(screen.getByText('Purchased. Thank you!')).toBeOnTheScreen();
+});
+
+test('a purchase during "Move to list" returns to the selected pictures', async () => {
+  const context = await createTestContext();
+  for (const name of ['Garden', 'Meadow', 'Creek']) {
+    await createPlantList(context.database, { name });
+  }
+  await createTestPicture(context);
+  await renderApp(context);
+  for (const name of ['Unassigned', 'Select pictures', 'All', 'Move to list', 'New list']) {
+    await pressButton(name);
+  }
+
+  await pressButton(/^Unlock/);
+
+  expect(screen.getByText('1 selected')).toBeOnTheScreen();
 });
 
 test('a double tap starts one purchase', async () => {

@@ -41,6 +41,8 @@ export async function openDatabase(
     await driver.executeStatement('PRAGMA foreign_keys = ON');
     // Android gives SQLite no writable temporary directory.
     await driver.executeStatement('PRAGMA temp_store = MEMORY');
+    // In KiB. With the default of 2 MB, a bulk change writes and rereads each index page many times.
+    await driver.executeStatement('PRAGMA cache_size = -32768');
     await applyMigrations(driver, schemaVersion, services.generateId);
     await installChangeTracking(driver);
   } catch (error) {

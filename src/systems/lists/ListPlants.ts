@@ -6,6 +6,7 @@ import { getUnassignedListId } from '@/systems/lists/PlantListQueries';
 import type { ListPlant, Timestamp } from '@/types/Models';
 
 type ListPlantKey = Pick<ListPlant, 'listId' | 'entryId'>;
+export type PlantObservation = Pick<ListPlant, 'listId' | 'entryId' | 'firstObservedAt'>;
 
 export const LIST_PLANT_COLUMNS = [
   'id',
@@ -22,20 +23,28 @@ export function insertListPlants(transaction: Transaction, plants: ListPlant[]):
 }
 
 /**
- * Adds the plant to the list unless it is there, and sets `firstObservedAt` unless it is set.
- * Does nothing for Unassigned, which holds pictures only.
+ * Adds each plant to its list unless it is there, and sets `firstObservedAt` unless it is set.
+ * Skips Unassigned, which holds pictures only.
  */
-export async function upsertListPlant(
+export async function upsertListPlants(
   transaction: Transaction,
-  plant: Pick<ListPlant, 'listId' | 'entryId' | 'firstObservedAt'>
+  plants: PlantObservation[]
 ): Promise<void> {
+  const rows = plants.map((plant) => ({ ...plant, id: transaction.generateId() }));
   await transaction.executeStatement(
-    `INSERT INTO listPlants (id, listId, entryId, addedAt, firstObservedAt)
-     SELECT ?, id, ?, ?, ? FROM plantLists WHERE id = ? AND NOT isUnassigned
+    `INSERT INTO listPlants (id, listId, entryId, firstObservedAt, addedAt)
+     SELECT value ->> 'id', value ->> 'listId', value ->> 'entryId', value ->> 'firstObservedAt', ?
+     FROM json_each(?)
+     WHERE value ->> 'listId' <> (SELECT id FROM plantLists WHERE isUnassigned = 1)
      ON CONFLICT (entryId, listId) DO UPDATE
      SET firstObservedAt = excluded.firstObservedAt WHERE firstObservedAt IS NULL`,
-    [transaction.generateId(), plant.entryId, Date.now(), plant.firstObservedAt, plant.listId]
+    [Date.now(), JSON.stringify(rows)]
   );
+}
+
+/** `upsertListPlants` for one plant. */
+export function upsertListPlant(transaction: Transaction, plant: PlantObservation): Promise<void> {
+  return upsertListPlants(transaction, [plant]);
 }
 
 /** Adds the plant to the list as not yet seen. A plant that is already there is unchanged. */

@@ -1,5 +1,6 @@
 import type { Database, Transaction } from '@/systems/database/Database';
-import { insertRows } from '@/systems/database/Statements';
+import { insertRows, selectRow } from '@/systems/database/Statements';
+import { type PlantObservation, upsertListPlants } from '@/systems/lists/ListPlants';
 import {
   type PictureCaptionInput,
   pictureCaptionSchema,
@@ -10,7 +11,8 @@ import {
   throwIfCancelled,
   yieldToEventLoop,
 } from '@/systems/tasks/Tasks';
-import type { ListPlant, Picture } from '@/types/Models';
+import type { Picture } from '@/types/Models';
+import { splitIntoChunks } from '@/utils/splitIntoChunks';
 
 /** A change to more pictures than this reports progress and can be cancelled. */
 export const PICTURES_PER_BATCH = 1000;
@@ -46,18 +48,35 @@ export function createPicture(database: Database, fields: Omit<Picture, 'id'>): 
   });
 }
 
+/** In index order a batch changes adjacent pages. In id order it would change almost every page. */
+async function sortByListAndEntry(
+  transaction: Transaction,
+  pictureIds: string[]
+): Promise<string[]> {
+  const { idsJson } = await selectRow<{ idsJson: string }>(
+    transaction,
+    `SELECT json_group_array(id ORDER BY listId, entryId) AS idsJson FROM pictures
+     WHERE id IN (SELECT value FROM json_each(?))`,
+    [JSON.stringify(pictureIds)]
+  );
+  return JSON.parse(idsJson);
+}
+
 /** Passes each batch of `pictureIds` to `executeBatch` as a JSON array. Throws when cancelled. */
 async function executeInBatches(
+  transaction: Transaction,
   pictureIds: string[],
   monitor: TaskMonitor,
   executeBatch: (idsJson: string) => Promise<unknown>
 ): Promise<void> {
-  for (let offset = 0; offset < pictureIds.length; offset += PICTURES_PER_BATCH) {
-    monitor.reportProgress({ completedCount: offset, totalCount: pictureIds.length });
-    if (offset > 0) {
+  const sortedIds = await sortByListAndEntry(transaction, pictureIds);
+  const totalCount = sortedIds.length;
+  for (const [index, batch] of splitIntoChunks(sortedIds, PICTURES_PER_BATCH).entries()) {
+    monitor.reportProgress({ completedCount: index * PICTURES_PER_BATCH, totalCount });
+    if (index > 0) {
       await yieldToEventLoop();
     }
-    await executeBatch(JSON.stringify(pictureIds.slice(offset, offset + PICTURES_PER_BATCH)));
+    await executeBatch(JSON.stringify(batch));
     throwIfCancelled(monitor);
   }
 }
@@ -69,7 +88,7 @@ function reassignPictures(
   monitor: TaskMonitor
 ): Promise<void> {
   return database.runTransaction(async (transaction) => {
-    await executeInBatches(pictureIds, monitor, (idsJson) =>
+    await executeInBatches(transaction, pictureIds, monitor, (idsJson) =>
       transaction.executeStatement(
         `UPDATE pictures SET ${column} = ?
          WHERE ${column} IS NOT ? AND id IN (SELECT value FROM json_each(?))`,
@@ -107,7 +126,7 @@ export function deletePictures(
   monitor = NULL_TASK_MONITOR
 ): Promise<void> {
   return database.runTransaction((transaction) =>
-    executeInBatches(pictureIds, monitor, (idsJson) =>
+    executeInBatches(transaction, pictureIds, monitor, (idsJson) =>
       transaction.executeStatement(
         'DELETE FROM pictures WHERE id IN (SELECT value FROM json_each(?))',
         [idsJson]
@@ -162,24 +181,13 @@ export async function setPictureLocation(
   );
 }
 
-/** Adds the pictures' plants to their lists as seen, in one statement for any number of plants. */
+/** Adds the pictures' plants to their lists, as seen at the earliest of those pictures. */
 async function addPicturedPlantsToLists(transaction: Transaction, pictureIds: string[]) {
-  const plants = await transaction.selectRows<
-    Pick<ListPlant, 'listId' | 'entryId' | 'firstObservedAt'>
-  >(
+  const plants = await transaction.selectRows<PlantObservation>(
     `SELECT listId, entryId, min(takenAt) AS firstObservedAt FROM pictures
      WHERE id IN (SELECT value FROM json_each(?)) AND entryId IS NOT NULL
-       AND listId <> (SELECT id FROM plantLists WHERE isUnassigned = 1)
      GROUP BY listId, entryId`,
     [JSON.stringify(pictureIds)]
   );
-  const rows = plants.map((plant) => ({ ...plant, id: transaction.generateId() }));
-  await transaction.executeStatement(
-    `INSERT INTO listPlants (id, listId, entryId, firstObservedAt, addedAt)
-     SELECT value ->> 'id', value ->> 'listId', value ->> 'entryId', value ->> 'firstObservedAt', ?
-     FROM json_each(?) WHERE TRUE
-     ON CONFLICT (entryId, listId) DO UPDATE
-     SET firstObservedAt = excluded.firstObservedAt WHERE firstObservedAt IS NULL`,
-    [Date.now(), JSON.stringify(rows)]
-  );
+  await upsertListPlants(transaction, plants);
 }

@@ -1,9 +1,9 @@
 import type { Database } from '@/systems/database/Database';
 import { deletePictureFile } from '@/systems/pictures/PictureFiles';
 import type { SystemContext } from '@/systems/SystemContext';
+import { yieldToEventLoop } from '@/systems/tasks/Tasks';
 import { createTaskQueue } from '@/utils/createTaskQueue';
 import { logError } from '@/utils/logError';
-import { splitIntoChunks } from '@/utils/splitIntoChunks';
 
 const DELETIONS_PER_TRANSACTION = 200;
 
@@ -58,20 +58,37 @@ function discardStagedFiles(database: Database, filePaths: string[]): Promise<vo
   });
 }
 
-/** Deletes the files listed in pendingFileDeletions. */
-async function deletePendingFiles({ database, services }: SystemContext): Promise<void> {
-  const rows = await database.selectRows<FileRow>('SELECT filePath FROM pendingFileDeletions');
-  const filePaths = rows.map((row) => row.filePath);
-  for (const chunk of splitIntoChunks(filePaths, DELETIONS_PER_TRANSACTION)) {
-    for (const filePath of chunk) {
+/** A file that cannot be deleted stays listed, and does not block the others. */
+async function deleteFileBatch({ database, services }: SystemContext, rows: FileRow[]) {
+  const deletedPaths: string[] = [];
+  for (const { filePath } of rows) {
+    try {
       await deletePictureFile(services.files, filePath);
+      deletedPaths.push(filePath);
+    } catch (error) {
+      logError(`deletePictureFile(${filePath})`, error);
     }
-    await database.runTransaction((transaction) =>
-      transaction.executeStatement(
-        'DELETE FROM pendingFileDeletions WHERE filePath IN (SELECT value FROM json_each(?))',
-        [JSON.stringify(chunk)]
-      )
-    );
+  }
+  await database.runTransaction((transaction) =>
+    transaction.executeStatement(
+      'DELETE FROM pendingFileDeletions WHERE filePath IN (SELECT value FROM json_each(?))',
+      [JSON.stringify(deletedPaths)]
+    )
+  );
+}
+
+/** Deletes the files listed in pendingFileDeletions whose paths sort after `previousPath`. */
+async function deletePendingFiles(context: SystemContext, previousPath = ''): Promise<void> {
+  const rows = await context.database.selectRows<FileRow>(
+    'SELECT filePath FROM pendingFileDeletions WHERE filePath > ? ORDER BY filePath LIMIT ?',
+    [previousPath, DELETIONS_PER_TRANSACTION]
+  );
+  if (rows.length > 0) {
+    await deleteFileBatch(context, rows);
+  }
+  if (rows.length === DELETIONS_PER_TRANSACTION) {
+    await yieldToEventLoop();
+    await deletePendingFiles(context, rows[rows.length - 1]?.filePath);
   }
 }
 

@@ -4,8 +4,9 @@ import {
   discardInterruptedStagedFiles,
   startFileDeletionWorker,
 } from '@/systems/pictures/FileJournal';
+import { recoverOrphanedFiles } from '@/systems/pictures/OrphanScan';
 import { createPictureDirectories } from '@/systems/pictures/PictureFiles';
-import { recoverOrphanedFiles, recoverPendingCaptures } from '@/systems/pictures/PictureRecovery';
+import { recoverPendingCaptures } from '@/systems/pictures/PictureRecovery';
 import type { SystemContext } from '@/systems/SystemContext';
 import { deleteTemporaryFiles } from '@/systems/storage/TemporaryFiles';
 import type { Services } from '@/types/Services';

@@ -59,6 +59,12 @@ export const PICTURE_SCHEMA = [
     openedAt INTEGER NOT NULL
   ) STRICT`,
 
+  `CREATE TABLE orphanScan (
+    id INTEGER PRIMARY KEY CHECK (id = 1),
+    finishedAt INTEGER NOT NULL
+  ) STRICT`,
+  'INSERT INTO orphanScan (id, finishedAt) VALUES (1, 0)',
+
   `CREATE TRIGGER afterPictureInsert AFTER INSERT ON pictures BEGIN
     ${buildListCountUpdates('new')}
     ${buildEntryCountUpdate('new')}

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useJsonValue } from '@/hooks/useJsonValue';
-import { useDatabase } from '@/hooks/useRuntime';
+import { useQuerySource } from '@/hooks/useQuerySource';
 import { useThrowInRender } from '@/hooks/useThrowInRender';
 import type { SqlReader } from '@/systems/database/Database';
 import { watchQuery } from '@/systems/database/QueryWatcher';
@@ -16,7 +16,7 @@ export function useDatabaseQuery<Parameters extends unknown[], Result>(
   query: (reader: SqlReader, ...parameters: Parameters) => Promise<Result>,
   ...parameters: Parameters
 ): Result | undefined {
-  const database = useDatabase();
+  const source = useQuerySource();
   const stableParameters = useJsonValue(parameters);
   const throwInRender = useThrowInRender();
   const [result, setResult] = useState<Result>();
@@ -29,12 +29,12 @@ export function useDatabaseQuery<Parameters extends unknown[], Result>(
         setResult(nextResult);
       }
     }
-    const watcher = watchQuery(database, reloadResult, throwInRender);
+    const watcher = watchQuery(source, reloadResult, throwInRender);
     return () => {
       isCurrent = false;
       watcher.stopWatching();
     };
-  }, [database, query, stableParameters, throwInRender]);
+  }, [source, query, stableParameters, throwInRender]);
 
   return result;
 }

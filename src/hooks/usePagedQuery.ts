@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useJsonValue } from '@/hooks/useJsonValue';
-import { useDatabase } from '@/hooks/useRuntime';
+import { useQuerySource } from '@/hooks/useQuerySource';
 import { useThrowInRender } from '@/hooks/useThrowInRender';
 import type { SqlReader } from '@/systems/database/Database';
 import { watchQuery } from '@/systems/database/QueryWatcher';
@@ -20,7 +20,7 @@ export function usePagedQuery<Parameters extends unknown[], Row>(
   query: (reader: SqlReader, page: Page, ...parameters: Parameters) => Promise<Row[]>,
   ...parameters: Parameters
 ): PagedRows<Row> {
-  const database = useDatabase();
+  const source = useQuerySource();
   const stableParameters = useJsonValue(parameters);
   const throwInRender = useThrowInRender();
   const [result, setResult] = useState<PagedRows<Row>>({
@@ -50,12 +50,12 @@ export function usePagedQuery<Parameters extends unknown[], Row>(
       }
     }
 
-    const watcher = watchQuery(database, (reader) => loadRows(reader, 0), throwInRender);
+    const watcher = watchQuery(source, (reader) => loadRows(reader, 0), throwInRender);
     return () => {
       isCurrent = false;
       watcher.stopWatching();
     };
-  }, [database, query, stableParameters, throwInRender]);
+  }, [source, query, stableParameters, throwInRender]);
 
   return result;
 }

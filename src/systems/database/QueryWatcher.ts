@@ -3,7 +3,9 @@ import { createTaskQueue } from '@/utils/createTaskQueue';
 
 type ReadTask = (reader: SqlReader) => Promise<void>;
 
-export interface QueryWatcher {
+export type QuerySource = Pick<Database, 'selectRows' | 'subscribeToCommits'>;
+
+interface QueryWatcher {
   /** Runs `task` between reloads, never during one. */
   enqueueRead(task: ReadTask): void;
   stopWatching(): void;
@@ -14,7 +16,7 @@ export interface QueryWatcher {
  * has read. Commits that arrive while a reload is waiting share that reload.
  */
 export function watchQuery(
-  database: Database,
+  database: QuerySource,
   reloadResult: ReadTask,
   onError: (error: unknown) => void
 ): QueryWatcher {

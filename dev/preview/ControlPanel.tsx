@@ -42,6 +42,7 @@ export function ControlPanel({ device$ }: { device$: Observable<DeviceState> }) 
         );
       })}
       <a href="?seed=sample">Reset to the sample library</a>
+      <a href="?seed=large">Reset to 50,000 pictures (slow)</a>
       <a href="?seed=empty">Reset to a fresh install</a>
     </aside>
   );

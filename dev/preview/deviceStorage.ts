@@ -1,14 +1,18 @@
-import { clear, delMany, entries, setMany } from 'idb-keyval';
+import { clear, delMany, entries, get, set, setMany } from 'idb-keyval';
 import type { FakeFile, FileStore } from '../fakes/FakeFileSystem';
 
-/** Every other key is a file path. */
+// Every other key is a file path.
 const DATABASE_KEY = 'database';
+const READ_ONLY_CONTENTS_KEY = 'readOnlyContents';
 
-export interface DeviceStorage {
+interface DeviceContents {
   fileStore: FileStore;
   databaseSnapshot: Uint8Array | undefined;
-  /** Writes the database, and the files that changed since the previous call, to IndexedDB. */
-  saveChanges(databaseSnapshot: Uint8Array): Promise<void>;
+}
+
+interface DeviceStorage extends DeviceContents {
+  /** Writes the database and the changed files to IndexedDB. Absent for read-only contents. */
+  saveChanges?(databaseSnapshot: Uint8Array): Promise<void>;
 }
 
 export async function clearDeviceStorage(): Promise<void> {
@@ -16,7 +20,16 @@ export async function clearDeviceStorage(): Promise<void> {
   await clear();
 }
 
+/** Stores one value, in which files that share their bytes take the space of one. */
+export function saveReadOnlyContents(contents: DeviceContents): Promise<void> {
+  return set(READ_ONLY_CONTENTS_KEY, contents);
+}
+
 export async function openDeviceStorage(): Promise<DeviceStorage> {
+  const readOnlyContents = await get<DeviceContents>(READ_ONLY_CONTENTS_KEY);
+  if (readOnlyContents) {
+    return readOnlyContents;
+  }
   const fileStore: FileStore = new Map(await entries<string, FakeFile>());
   const databaseSnapshot = fileStore.get(DATABASE_KEY)?.bytes;
   fileStore.delete(DATABASE_KEY);

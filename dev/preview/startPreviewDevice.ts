@@ -13,7 +13,8 @@ import {
   subscribeToDroppedFiles,
 } from './browserFiles';
 import { canvasImageCodec } from './canvasImageCodec';
-import { clearDeviceStorage, openDeviceStorage } from './deviceStorage';
+import { clearDeviceStorage, openDeviceStorage, saveReadOnlyContents } from './deviceStorage';
+import { measureOverhead } from './measureOverhead';
 
 async function fetchSamplePicture(name: string): Promise<Uint8Array> {
   const response = await fetch(`/pictures/${name}.jpg`);
@@ -31,12 +32,18 @@ export async function startPreviewDevice() {
     window.history.replaceState(null, '', url);
   }
 
-  const { fileStore, databaseSnapshot, saveChanges } = await openDeviceStorage();
-  const databaseFile = createWasmDatabaseFile(await initializeSqlite(), databaseSnapshot);
+  const { fileStore, databaseSnapshot, saveChanges } = await measureOverhead(openDeviceStorage);
+  const sqlite = await initializeSqlite();
+  const databaseFile = await measureOverhead(async () =>
+    createWasmDatabaseFile(sqlite, databaseSnapshot)
+  );
   let captureCount = 0;
   const host: FakeHost = {
     fileStore,
-    databaseFile,
+    databaseFile: {
+      ...databaseFile,
+      openSqlDriver: () => measureOverhead(databaseFile.openSqlDriver),
+    },
     keyValueStorage: {
       getItem: async (key) => localStorage.getItem(key),
       setItem: async (key, value) => localStorage.setItem(key, value),
@@ -55,7 +62,7 @@ export async function startPreviewDevice() {
     openUrl: (externalUrl) => window.open(externalUrl, '_blank', 'noopener'),
     openAppSettings: () => window.alert('A phone opens its Settings app here.'),
     async terminateProcess() {
-      await saveChanges(databaseFile.exportSnapshot());
+      await saveChanges?.(databaseFile.exportSnapshot());
       return new Promise<never>(() => window.location.reload());
     },
   };
@@ -64,8 +71,10 @@ export async function startPreviewDevice() {
   if (!databaseSnapshot && seed !== 'empty') {
     await seedDevice(host, seed, fetchSamplePicture);
   }
-  // A generated library is too large to copy to the browser's storage at each commit.
-  if (!(seed in GENERATED_LIBRARY_SIZES)) {
+  if (seed in GENERATED_LIBRARY_SIZES) {
+    // A generated library is too large to copy to the browser's storage at each commit.
+    await saveReadOnlyContents({ fileStore, databaseSnapshot: databaseFile.exportSnapshot() });
+  } else if (saveChanges) {
     databaseFile.subscribeToCommits(() => saveChanges(databaseFile.exportSnapshot()));
   }
   return { device$, services: createFakeServices(host, device$) };

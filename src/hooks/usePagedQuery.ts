@@ -1,4 +1,5 @@
-import { useEffect, useState } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect, useState } from 'react';
 import { useJsonValue } from '@/hooks/useJsonValue';
 import { useQuerySource } from '@/hooks/useQuerySource';
 import { useThrowInRender } from '@/hooks/useThrowInRender';
@@ -21,6 +22,7 @@ export function usePagedQuery<Parameters extends unknown[], Row>(
   ...parameters: Parameters
 ): PagedRows<Row> {
   const source = useQuerySource();
+  const navigation = useContext(NavigationContext);
   const stableParameters = useJsonValue(parameters);
   const throwInRender = useThrowInRender();
   const [result, setResult] = useState<PagedRows<Row>>({
@@ -43,8 +45,10 @@ export function usePagedQuery<Parameters extends unknown[], Row>(
     }
 
     function loadNextPage() {
+      // A hidden list can measure 0 in height, and then reports its end after every page.
+      const isVisible = navigation?.isFocused() ?? true;
       // Fewer rows than requested means that a page is loading, or that there are no more.
-      if (rows.length === requestedRowCount) {
+      if (isVisible && rows.length === requestedRowCount) {
         requestedRowCount += PAGE_SIZE;
         watcher.enqueueRead((reader) => loadRows(reader, rows.length));
       }
@@ -55,7 +59,7 @@ export function usePagedQuery<Parameters extends unknown[], Row>(
       isCurrent = false;
       watcher.stopWatching();
     };
-  }, [source, query, stableParameters, throwInRender]);
+  }, [source, navigation, query, stableParameters, throwInRender]);
 
   return result;
 }

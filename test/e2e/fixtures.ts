@@ -33,3 +33,10 @@ export function enterText(page, label, text) {
 export function getVisibleText(page, text) {
   return page.getByText(text).filter({ visible: true });
 }
+
+/** Presses a button that opens a picker, and picks `files`: paths or Playwright file payloads. */
+export async function chooseFiles(page, buttonName, files) {
+  const fileChooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: buttonName }).first().click();
+  await (await fileChooser).setFiles(files);
+}

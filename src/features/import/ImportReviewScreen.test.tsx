@@ -127,9 +127,9 @@ test('Confirm is disabled when no row is valid', async () => {
 });
 
 test('the user picks the name column when none is recognised', async () => {
-  await openReview('id;nom\n1;Allium sativum');
+  await openReview('id;plante\n1;Allium sativum');
 
-  await pressButton(/^nom/);
+  await pressButton(/^plante/);
 
   expect(screen.getByLabelText('1 plant, 1 new')).toBeOnTheScreen();
   expect(screen.getByText('Allium sativum')).toBeOnTheScreen();

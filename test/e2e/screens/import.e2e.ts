@@ -14,7 +14,7 @@ const HERBARIUM_CSV = `occurrenceID,family,scientificName,decimalLatitude,decima
 const PLANT_CSV = `scientific_name,common_name,notes,lat,lon
 Symphyotrichum novae-angliae subsp. novae-angliae 'Andenken an Alma Pötschke',New England aster; Michaelmas daisy,Divide in spring,,
 Lupinus latifolius,broadleaf lupine,Meadow edge,46.79,-121.74`;
-const FRENCH_CSV = 'id;nom;famille\n1;Ail cultivé;Amaryllidacées\n2;Artichaut;Astéracées';
+const FRENCH_CSV = 'id;plante;famille\n1;Ail cultivé;Amaryllidacées\n2;Artichaut;Astéracées';
 
 async function chooseFile(page, buttonName, name, buffer) {
   const pendingChooser = page.waitForEvent('filechooser');
@@ -49,7 +49,7 @@ test('Import questions and refusal', async ({ page }) => {
   await chooseFile(page, 'Choose another file', 'plantes.csv', Buffer.from(FRENCH_CSV, 'latin1'));
   await expect(getVisibleText(page, 'Which column')).toBeVisible();
   await checkScreen(page, 'import-name-column');
-  await pressButton(page, /^nom/);
+  await pressButton(page, /^plante/);
   await checkScreen(page, 'import-encoding');
   await pressButton(page, 'Western European Ail cultivé');
   await checkScreen(page, 'import-choices');

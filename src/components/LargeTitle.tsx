@@ -2,8 +2,6 @@ import type { ReactNode } from 'react';
 import { Text, View } from 'react-native';
 import { TitleText } from '@/components/TitleText';
 
-export { TITLE_MAX_FONT_SCALE } from '@/theme/fontScales';
-
 interface LargeTitleProps {
   title: string;
   /** Its line keeps its height while the counts load. */

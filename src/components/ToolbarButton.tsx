@@ -4,8 +4,6 @@ import type { IconAction } from '@/components/IconButton';
 import { BAR_MAX_FONT_SCALE } from '@/theme/fontScales';
 import { mergeClassNames } from '@/utils/mergeClassNames';
 
-export { BAR_MAX_FONT_SCALE };
-
 interface ToolbarButtonProps extends IconAction {
   isDestructive?: boolean;
   isDisabled?: boolean;

@@ -39,4 +39,18 @@ describe('acceptance 4: camera outside a list', () => {
     expect(screen.getByRole('button', { name: /^Unassigned/ })).toHaveTextContent(/0 pictures/);
     expect(screen.getByText('1 plant · 1 picture')).toBeOnTheScreen();
   });
+
+  test('the banner after labelling moves the same picture', async () => {
+    await takePictureFromGallery();
+    for (const name of ['Unassigned', 'Select pictures', 'All', 'Label']) {
+      await pressButton(name);
+    }
+    await enterText('Search plants', 'Aquilegia formosa');
+    await pressButton('Add “Aquilegia formosa” as a new plant');
+
+    await pressButton('Move');
+    await pressButton('Ridge Walk');
+
+    expect(screen.getByRole('alert')).toHaveTextContent('1 picture moved to Ridge Walk');
+  });
 });

@@ -45,9 +45,11 @@ test("a hiker files a day's pictures and finds a sighting again, offline", async
   await chooseFiles(page, 'Import photos', LILY_PHOTOS);
   await getVisibleText(page, '2 photos imported').waitFor();
   await pressButton(page, 'Select pictures');
-  await pressButton(page, /^(Select all|All)$/);
+  await pressButton(page, /^All$/);
   await pressButton(page, /^Label$/);
   await chooseNewPlant(page, 'Lilium columbianum');
+  await pressButton(page, 'Select pictures');
+  await pressButton(page, /^All$/);
   await pressButton(page, 'Move to list');
   await pressButton(page, 'Ridge Walk');
   await getVisibleText(page, 'Nothing to file').waitFor();

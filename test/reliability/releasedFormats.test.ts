@@ -8,10 +8,38 @@ import { importTestFile } from './importTestFile';
 import { findBrokenInvariants, findFileMismatches } from './invariants';
 
 const LIST = ['Ridge Walk', 'Dog Mountain', 'Two lines,\n"quoted" 🌿', 1];
-const LIST_PLANT = ['Calypso bulbosa', '["fairy slipper"]', 'Orchidaceae', 'One pink flower.', 'Old forest', '[4,5]', 'North slope'];
+const LIST_PLANT = [
+  'Calypso bulbosa',
+  '["fairy slipper"]',
+  'Orchidaceae',
+  'One pink flower.',
+  'Old forest',
+  '[4,5]',
+  'North slope',
+];
 const UNLISTED_ENTRY = ['Isoëtes nuttallii', '[]', null, null, null, '[]', null];
-const PUBLIC_MARKER = ['Creek crossing', 'waypoint', 'public', null, 45.7, -121.7, null, 'Near Carson', 0];
-const PRIVATE_MARKER = ['Orchid patch', 'sighting', 'private', 'Twelve plants', 45.7, -121.7, 812.5, 'Near Carson', 1];
+const PUBLIC_MARKER = [
+  'Creek crossing',
+  'waypoint',
+  'public',
+  null,
+  45.7,
+  -121.7,
+  null,
+  'Near Carson',
+  0,
+];
+const PRIVATE_MARKER = [
+  'Orchid patch',
+  'sighting',
+  'private',
+  'Twelve plants',
+  45.7,
+  -121.7,
+  812.5,
+  'Near Carson',
+  1,
+];
 
 const WHOLE_LIBRARY = {
   lists: [LIST],
@@ -96,5 +124,11 @@ test('version 1 settings load whole', async () => {
 
   const settings$ = await createSettingsStore(storage, console.error);
 
-  expect(settings$.get()).toMatchObject({ defaultSortOrder: 'date', appearance: 'dark', isGpsAccuracyShown: false, distanceUnit: 'feet', lastBackupAt: 1781347320000 });
+  expect(settings$.get()).toMatchObject({
+    defaultSortOrder: 'date',
+    appearance: 'dark',
+    isGpsAccuracyShown: false,
+    distanceUnit: 'feet',
+    lastBackupAt: 1781347320000,
+  });
 });

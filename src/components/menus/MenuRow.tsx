@@ -41,14 +41,19 @@ export function MenuRow({
     >
       {icon && <Icon icon={icon} color={isDestructive ? 'danger' : 'content'} />}
       <View className="flex-1">
-        <Text className={mergeClassNames('text-base text-content', isDestructive && 'text-danger')}>
-          {label}
-        </Text>
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+          <Text
+            className={mergeClassNames(
+              'max-w-full text-base text-content',
+              isDestructive && 'text-danger'
+            )}
+          >
+            {label}
+          </Text>
+          {value !== undefined && <Text className="text-sm text-content-muted">{value}</Text>}
+        </View>
         {detail !== undefined && <Text className="text-sm text-content-muted">{detail}</Text>}
       </View>
-      {value !== undefined && (
-        <Text className="max-w-[45%] text-right text-sm text-content-muted">{value}</Text>
-      )}
       {trailing}
     </Pressable>
   );

@@ -2,7 +2,9 @@ import { useConfirmation } from '@/components/overlays/useConfirmation';
 import { useProgress } from '@/components/overlays/useProgress';
 import { usePlantChoice } from '@/features/dictionary/choice/usePlantChoice';
 import { useListChoice } from '@/features/lists/choice/useListChoice';
+import { useAction } from '@/hooks/useAction';
 import { useDatabase, useOverlays } from '@/hooks/useRuntime';
+import { getUnassignedListId } from '@/systems/lists/PlantListQueries';
 import { getPictureDetails } from '@/systems/pictures/PictureQueries';
 import {
   deletePictures,
@@ -47,7 +49,13 @@ export function usePictureActions(listId?: string) {
     await runTask('Labelling pictures', pictureIds, (monitor) =>
       labelPictures(database, pictureIds, plant.id, monitor)
     );
-    showBanner({ tone: 'success', title: `${subject} labelled` });
+    const isUnassigned = listId === (await getUnassignedListId(database));
+    const moveAction = { label: 'Move', onPress: () => moveLabelledPictures(pictureIds) };
+    showBanner({
+      tone: 'success',
+      title: `${subject} labelled`,
+      action: isUnassigned ? moveAction : undefined,
+    });
     return true;
   };
 
@@ -67,6 +75,8 @@ export function usePictureActions(listId?: string) {
     showBanner({ tone: 'success', title: `${subject} moved to ${list.name}` });
     return true;
   };
+
+  const moveLabelledPictures = useAction(requestMove);
 
   const requestDeletion: PictureAction = async (pictureIds) => {
     const subject = formatCount(pictureIds.length, 'picture');

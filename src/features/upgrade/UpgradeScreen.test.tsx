@@ -42,7 +42,7 @@ test('a purchase returns to the previous screen', async () => {
   expect(screen.getByText('Purchased. Thank you!')).toBeOnTheScreen();
 });
 
-test('a purchase during "Move to list" returns to the selected pictures', async () => {
+test('a purchase during "Move to list" continues with the new list', async () => {
   const context = await createTestContext();
   for (const name of ['Garden', 'Meadow', 'Creek']) {
     await createPlantList(context.database, { name });
@@ -55,7 +55,7 @@ test('a purchase during "Move to list" returns to the selected pictures', async 
 
   await pressButton(/^Unlock/);
 
-  expect(screen.getByText('1 selected')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Name')).toBeOnTheScreen();
 });
 
 test('a double tap starts one purchase', async () => {

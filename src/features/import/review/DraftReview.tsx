@@ -1,11 +1,11 @@
 import { useObservable, useValue } from '@legendapp/state/react';
-import { KeyboardAvoidingView, Text, View } from 'react-native';
+import { Text, View } from 'react-native';
 import { BackButton } from '@/components/BackButton';
 import { BottomBar } from '@/components/BottomBar';
 import { Button } from '@/components/Button';
 import { FormTextField } from '@/components/forms/FormTextField';
+import { KeyboardAvoidingScreen } from '@/components/forms/KeyboardAvoidingScreen';
 import { NavigationBar } from '@/components/NavigationBar';
-import { Screen } from '@/components/Screen';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { VirtualList } from '@/components/VirtualList';
 import type { ImportReview } from '@/features/import/readImportReview';
@@ -81,34 +81,32 @@ export function DraftReview({
   );
 
   return (
-    <Screen>
-      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-        <NavigationBar title="Review import" leading={<BackButton kind="close" />} />
-        <VirtualList<Row>
-          rows={rows}
-          keyExtractor={(row) =>
-            'entry' in row ? `plant ${row.entry.scientificName}` : `row ${row.row}`
-          }
-          renderRow={(row) =>
-            'entry' in row ? <PlantPreviewRow plant={row} /> : <ErrorRow error={row} />
-          }
-          estimatedItemSize={56}
-          header={header}
-          footer={
-            <Text className="px-4 pb-6 pt-2 text-sm text-content-muted">
-              {getFootnote(tab, rows.length)}
-            </Text>
-          }
+    <KeyboardAvoidingScreen>
+      <NavigationBar title="Review import" leading={<BackButton kind="close" />} />
+      <VirtualList<Row>
+        rows={rows}
+        keyExtractor={(row) =>
+          'entry' in row ? `plant ${row.entry.scientificName}` : `row ${row.row}`
+        }
+        renderRow={(row) =>
+          'entry' in row ? <PlantPreviewRow plant={row} /> : <ErrorRow error={row} />
+        }
+        estimatedItemSize={56}
+        header={header}
+        footer={
+          <Text className="px-4 pb-6 pt-2 text-sm text-content-muted">
+            {getFootnote(tab, rows.length)}
+          </Text>
+        }
+      />
+      <BottomBar>
+        <Button
+          label="Confirm"
+          isDisabled={job.rowsOk === 0 && job.rowsFailed > 0}
+          onPress={submitForm}
+          className="flex-1"
         />
-        <BottomBar>
-          <Button
-            label="Confirm"
-            isDisabled={job.rowsOk === 0 && job.rowsFailed > 0}
-            onPress={submitForm}
-            className="flex-1"
-          />
-        </BottomBar>
-      </KeyboardAvoidingView>
-    </Screen>
+      </BottomBar>
+    </KeyboardAvoidingScreen>
   );
 }

@@ -11,17 +11,31 @@ import { getQuotaStatus } from '@/systems/purchases/Quota';
 
 /**
  * Returns a function that asks for a list, which the user may create there. It resolves undefined
- * when none is chosen, also when a new list is over the quota and Upgrade opens.
+ * when none is chosen. At the quota, Upgrade comes before a new list.
  */
 export function useListChoice(): (options: ListChoiceOptions) => Promise<ChosenList | undefined> {
   const navigation = useNavigation();
   const database = useDatabase();
   const { showSheet } = useOverlays();
 
-  async function requestNewList(initialName: string) {
-    const quota = await getQuotaStatus(database);
-    if (!quota.canCreateList) {
+  /** Resolves when the user has returned to this screen. */
+  function showUpgrade() {
+    return new Promise<void>((resolve) => {
+      const unsubscribe = navigation.addListener('focus', () => {
+        unsubscribe();
+        resolve();
+      });
       navigation.navigate('Upgrade', {});
+    });
+  }
+
+  async function requestNewList(initialName: string) {
+    let quota = await getQuotaStatus(database);
+    if (!quota.canCreateList) {
+      await showUpgrade();
+      quota = await getQuotaStatus(database);
+    }
+    if (!quota.canCreateList) {
       return undefined;
     }
     return showSheet<ChosenList>((closeSheet) => (

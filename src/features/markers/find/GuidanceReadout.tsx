@@ -3,10 +3,10 @@ import Compass from 'lucide-react-native/icons/compass';
 import Footprints from 'lucide-react-native/icons/footprints';
 import { Text, View } from 'react-native';
 import { Badge } from '@/components/Badge';
-import { TITLE_MAX_FONT_SCALE } from '@/components/LargeTitle';
 import { useAccuracyLabel } from '@/hooks/useAccuracyLabel';
 import { useSettings } from '@/hooks/useRuntime';
 import type { Guidance } from '@/systems/location/Guidance';
+import { TITLE_MAX_FONT_SCALE } from '@/theme/fontScales';
 import { formatBearing, formatDistance } from '@/utils/formatLocation';
 import { joinDetails } from '@/utils/formatText';
 

@@ -3,7 +3,7 @@ import { Text, View } from 'react-native';
 import { BackButton } from '@/components/BackButton';
 import { IconButton } from '@/components/IconButton';
 import { NAVIGATION_BAR_HEIGHT } from '@/components/NavigationBar';
-import { BAR_MAX_FONT_SCALE } from '@/components/ToolbarButton';
+import { BAR_MAX_FONT_SCALE } from '@/theme/fontScales';
 
 const SHADOW_STYLE = { boxShadow: '0 1px 6px rgba(0, 0, 0, 0.25)' };
 

@@ -1,6 +1,9 @@
 import JSZip from 'jszip';
 import { getImporter } from '@/plugins/importers/Importers';
+import { commitImport } from '@/systems/import/CommitImport';
+import { createImportJob } from '@/systems/import/ImportJobs';
 import { getErrorMessage } from '@/systems/messages/ErrorMessages';
+import { createTemporaryDirectory } from '@/systems/storage/TemporaryFiles';
 import { NULL_TASK_MONITOR } from '@/systems/tasks/Tasks';
 import { createTestDevice } from './testDevice';
 
@@ -45,4 +48,15 @@ export function readRefusalMessage(contents) {
 
 export function listDraftNames(draft) {
   return draft.entries.map((entry) => entry.scientificName);
+}
+
+/** Picks, reads and commits text or bytes, as Import Review does. Returns the list's id. */
+export async function importTestFile(context, kind, contents) {
+  const { database, services } = context;
+  queueImportFile(context, contents);
+  const file = await services.documentPicker.pickDocument(await createTemporaryDirectory(services));
+  const draft = await getImporter(kind).readDraft(services, file, { monitor: NULL_TASK_MONITOR });
+  const job = await createImportJob(database, { kind, fileName: file.name }, draft);
+  const list = await commitImport(context, job, draft, NULL_TASK_MONITOR);
+  return list.id;
 }

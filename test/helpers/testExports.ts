@@ -2,8 +2,6 @@ import { Buffer } from 'buffer';
 import JSZip from 'jszip';
 import { runExport } from '@/systems/export/ExportRunner';
 import { encodeJpegSegment } from '@/systems/images/JpegSegments';
-import { commitImport } from '@/systems/import/CommitImport';
-import { createImportJob } from '@/systems/import/ImportJobs';
 import { createPlantList } from '@/systems/lists/PlantLists';
 import { generatePictureFilePath, getOriginalPath } from '@/systems/pictures/PictureFiles';
 import { NULL_TASK_MONITOR } from '@/systems/tasks/Tasks';
@@ -58,19 +56,6 @@ export async function unzipFiles(bytes) {
     await entry.async('nodebuffer'),
   ]);
   return Object.fromEntries(await Promise.all(entries));
-}
-
-/** Reads `bytes` with `importer` and confirms the draft. Returns the id of the new list. */
-export async function importTestFile(context, importer, bytes) {
-  const file = { name: 'shared', path: context.services.files.writeLibraryFile('shared', bytes) };
-  const draft = await importer.readDraft(context.services, file, { monitor: NULL_TASK_MONITOR });
-  const job = await createImportJob(
-    context.database,
-    { kind: importer.kind, fileName: file.name },
-    draft
-  );
-  const list = await commitImport(context, job, draft, NULL_TASK_MONITOR);
-  return list.id;
 }
 
 /** Adds 12-megapixel pictures of 4 MB each. Their files share one buffer, which is no JPEG. */

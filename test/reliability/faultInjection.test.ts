@@ -1,3 +1,4 @@
+import { importTestFile } from 'test/helpers/importFiles';
 import { takeLoggedErrors } from 'test/helpers/loggedErrors';
 import { createBackupFiles, createBackupSource, restoreBackupFile } from 'test/helpers/testBackups';
 import { exportTestList } from 'test/helpers/testExports';
@@ -10,7 +11,6 @@ import { movePictures } from '@/systems/pictures/Pictures';
 import { NULL_TASK_MONITOR } from '@/systems/tasks/Tasks';
 import { createJpeg } from '../../dev/fakes/NodeHost';
 import { runWithFault } from './faultInjection';
-import { importTestFile } from './importTestFile';
 import { findBrokenInvariants, findFileMismatches } from './invariants';
 
 const PLANT_CSV =

@@ -1,10 +1,10 @@
 // Each file in test/fixtures/version-1 was written by that version. Never regenerate them.
 import { readFileSync } from 'node:fs';
+import { importTestFile } from 'test/helpers/importFiles';
 import { restoreBackupFile } from 'test/helpers/testBackups';
 import { createTestContext, createTestDevice, launchSystems } from 'test/helpers/testDevice';
 import { createSettingsStore } from '@/settings/SettingsStore';
 import { createWasmDatabaseFile } from '../../dev/fakes/WasmDatabaseFile';
-import { importTestFile } from './importTestFile';
 import { findBrokenInvariants, findFileMismatches } from './invariants';
 
 const LIST = ['Ridge Walk', 'Dog Mountain', 'Two lines,\n"quoted" 🌿', 1];

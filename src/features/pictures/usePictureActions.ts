@@ -1,18 +1,12 @@
+import { useBulkProgress } from '@/components/overlays/useBulkProgress';
 import { useConfirmation } from '@/components/overlays/useConfirmation';
-import { useProgress } from '@/components/overlays/useProgress';
 import { usePlantChoice } from '@/features/dictionary/choice/usePlantChoice';
 import { useListChoice } from '@/features/lists/choice/useListChoice';
 import { useAction } from '@/hooks/useAction';
 import { useDatabase, useOverlays } from '@/hooks/useRuntime';
 import { getUnassignedListId } from '@/systems/lists/PlantListQueries';
 import { getPictureDetails } from '@/systems/pictures/PictureQueries';
-import {
-  deletePictures,
-  labelPictures,
-  movePictures,
-  PICTURES_PER_BATCH,
-} from '@/systems/pictures/Pictures';
-import type { TaskMonitor } from '@/systems/tasks/Tasks';
+import { deletePictures, labelPictures, movePictures } from '@/systems/pictures/Pictures';
 import { formatCount } from '@/utils/formatText';
 
 /** Asks the user, then changes the pictures. Resolves false when the user cancels. */
@@ -25,15 +19,7 @@ export function usePictureActions(listId?: string) {
   const choosePlant = usePlantChoice();
   const chooseList = useListChoice();
   const requestConfirmation = useConfirmation();
-  const runWithProgress = useProgress();
-
-  function runTask(
-    title: string,
-    pictureIds: string[],
-    task: (monitor?: TaskMonitor) => Promise<void>
-  ) {
-    return pictureIds.length > PICTURES_PER_BATCH ? runWithProgress(title, task) : task();
-  }
+  const runBulkTask = useBulkProgress();
 
   const requestLabel: PictureAction = async (pictureIds) => {
     const subject = formatCount(pictureIds.length, 'picture');
@@ -46,7 +32,7 @@ export function usePictureActions(listId?: string) {
     if (!plant) {
       return false;
     }
-    await runTask('Labelling pictures', pictureIds, (monitor) =>
+    await runBulkTask('Labelling pictures', pictureIds.length, (monitor) =>
       labelPictures(database, pictureIds, plant.id, monitor)
     );
     const isUnassigned = listId === (await getUnassignedListId(database));
@@ -69,7 +55,7 @@ export function usePictureActions(listId?: string) {
     if (!list) {
       return false;
     }
-    await runTask('Moving pictures', pictureIds, (monitor) =>
+    await runBulkTask('Moving pictures', pictureIds.length, (monitor) =>
       movePictures(database, pictureIds, list.id, monitor)
     );
     showBanner({ tone: 'success', title: `${subject} moved to ${list.name}` });
@@ -88,7 +74,7 @@ export function usePictureActions(listId?: string) {
     if (!isConfirmed) {
       return false;
     }
-    await runTask('Deleting pictures', pictureIds, (monitor) =>
+    await runBulkTask('Deleting pictures', pictureIds.length, (monitor) =>
       deletePictures(database, pictureIds, monitor)
     );
     showBanner({ tone: 'success', title: `${subject} deleted` });

@@ -1,8 +1,8 @@
+import { importTestFile } from 'test/helpers/importFiles';
 import { createTestContext } from 'test/helpers/testDevice';
-import { createListContext, exportTestList, importTestFile } from 'test/helpers/testExports';
+import { createListContext, exportTestList } from 'test/helpers/testExports';
 import { createTestListPlant, createTestMarker } from 'test/helpers/testRecords';
 import { csvExporter } from '@/plugins/exporters/CsvExporter';
-import { plantCsvImporter } from '@/plugins/importers/PlantCsvImporter';
 import { buildListExport } from '@/systems/export/ListExportBuilder';
 import { updateListPlantNotes } from '@/systems/lists/ListPlants';
 
@@ -66,7 +66,7 @@ test.each([
   const { plants: expectedPlants } = await buildListExport(sender.database, sender.listId, 'none');
 
   const { files } = await exportTestList(sender, csvExporter);
-  const listId = await importTestFile(recipient, plantCsvImporter, files[0].bytes);
+  const listId = await importTestFile(recipient, 'csv', files[0].bytes);
 
   const { plants } = await buildListExport(recipient.database, listId, 'none');
   expect(plants).toEqual(expectedPlants);

@@ -1,11 +1,10 @@
+import { importTestFile } from 'test/helpers/importFiles';
 import { createBackupFiles, dumpDevice, restoreBackupFile } from 'test/helpers/testBackups';
 import { createTestContext } from 'test/helpers/testDevice';
-import { exportTestList, importTestFile } from 'test/helpers/testExports';
+import { exportTestList } from 'test/helpers/testExports';
 import { createTestListPlant, createTestMarker, createTestPicture } from 'test/helpers/testRecords';
 import { csvExporter } from '@/plugins/exporters/CsvExporter';
 import { packageExporter } from '@/plugins/exporters/PackageExporter';
-import { packageImporter } from '@/plugins/importers/PackageImporter';
-import { plantCsvImporter } from '@/plugins/importers/PlantCsvImporter';
 import { buildListExport } from '@/systems/export/ListExportBuilder';
 import { updateListPlantNotes } from '@/systems/lists/ListPlants';
 import { createPlantList } from '@/systems/lists/PlantLists';
@@ -64,7 +63,7 @@ test('values at their limits survive a share package', async () => {
   const sent = await exportTestList(await createSourceContext(), packageExporter, options);
   const target = await createTestContext({ network: 'offline' });
 
-  const listId = await importTestFile(target, packageImporter, sent.files[0].bytes);
+  const listId = await importTestFile(target, 'shared', sent.files[0].bytes);
 
   expect(await exportTestList({ ...target, listId }, packageExporter, options)).toEqual(sent);
 });
@@ -75,7 +74,7 @@ test('values at their limits survive the plants CSV', async () => {
   const { plants: sourcePlants } = await buildListExport(source.database, source.listId, 'none');
   const { files } = await exportTestList(source, csvExporter);
 
-  const listId = await importTestFile(target, plantCsvImporter, files[0].bytes);
+  const listId = await importTestFile(target, 'csv', files[0].bytes);
 
   const { plants } = await buildListExport(target.database, listId, 'none');
   expect(plants).toEqual([{ ...sourcePlants[0], isSeen: false }]);

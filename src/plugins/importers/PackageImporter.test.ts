@@ -1,14 +1,8 @@
-import { createZipBytes } from 'test/helpers/importFiles';
+import { createZipBytes, importTestFile } from 'test/helpers/importFiles';
 import { createTestContext, listFilePaths } from 'test/helpers/testDevice';
-import {
-  createListContext,
-  exportTestList,
-  importTestFile,
-  unzipFiles,
-} from 'test/helpers/testExports';
+import { createListContext, exportTestList, unzipFiles } from 'test/helpers/testExports';
 import { createTestListPlant, createTestMarker, createTestPicture } from 'test/helpers/testRecords';
 import { packageExporter } from '@/plugins/exporters/PackageExporter';
-import { packageImporter } from '@/plugins/importers/PackageImporter';
 import { findOrCreateEntry } from '@/systems/dictionary/DictionaryEntries';
 import { buildListExport } from '@/systems/export/ListExportBuilder';
 import { getLibraryCounts } from '@/systems/lists/PlantListQueries';
@@ -73,7 +67,7 @@ async function createEditedPackage(editPackage) {
 }
 
 async function importPackage(context, bytes) {
-  const listId = await importTestFile(context, packageImporter, bytes);
+  const listId = await importTestFile(context, 'shared', bytes);
   return buildListExport(context.database, listId, 'withLocations');
 }
 
@@ -91,7 +85,7 @@ test('an imported package is exported again byte for byte', async () => {
   const bytes = await createPackage();
   const recipient = await createTestContext();
 
-  const listId = await importTestFile(recipient, packageImporter, bytes);
+  const listId = await importTestFile(recipient, 'shared', bytes);
 
   expect(await exportPackage({ ...recipient, listId })).toEqual(bytes);
 });

@@ -1,9 +1,8 @@
-import { getOriginalPath } from '@/systems/pictures/PictureFiles';
+import { getOriginalPath, PICTURE_DIRECTORY } from '@/systems/pictures/PictureFiles';
 import type { SystemContext } from '@/systems/SystemContext';
 import { MAX_ARCHIVE_ENTRY_COUNT } from '@/systems/zip/ZipLimits';
 import type { Timestamp } from '@/types/Models';
 
-const PICTURE_DIRECTORY = 'pictures';
 const PART_SIZE_BYTES = 1_000_000_000;
 /** The manifest is the one other entry. */
 const MAX_PICTURES_PER_PART = MAX_ARCHIVE_ENTRY_COUNT - 1;

@@ -71,8 +71,9 @@ function selectPage(
     parameters.push(listId);
   }
   if (scope.bloomMonth !== undefined) {
-    conditions.push('EXISTS (SELECT 1 FROM json_each(entry.bloomMonths) WHERE value = ?)');
-    parameters.push(scope.bloomMonth);
+    // Matches the whole number within the JSON text, which is faster than json_each.
+    conditions.push('entry.bloomMonths GLOB ?');
+    parameters.push(`*[^0-9]${scope.bloomMonth}[^0-9]*`);
   }
   const orderSql = buildSearchOrder(search, 'entry.normalizedName');
   // The page is cut first, so the subqueries run for its rows only.

@@ -1,6 +1,6 @@
+import { selectRow } from '@/systems/database/Statements';
 import type { ExportJob } from '@/systems/export/Exporter';
-import type { ExportedPicture, ListExport } from '@/systems/export/ListExport';
-import { buildListExport } from '@/systems/export/ListExportBuilder';
+import { type ClassifiedPicture, classifyPictures } from '@/systems/export/PicturePrivacy';
 import { getOriginalPath } from '@/systems/pictures/PictureFiles';
 import type { SystemContext } from '@/systems/SystemContext';
 import { MAX_ARCHIVE_SIZE_BYTES } from '@/systems/zip/ZipLimits';
@@ -17,7 +17,8 @@ const TARGET_FRACTION_OF_FULL_SIZE = 0.75;
 const TARGET_SIZE_BYTES = MAX_ARCHIVE_SIZE_BYTES / 2;
 /** Typical of foliage, which compresses poorly. */
 const JPEG_BYTES_PER_PIXEL = 0.25;
-const JSON_COMPRESSION_RATIO = 0.3;
+/** Typical of a plant, marker or picture in the deflated list.json. */
+const MANIFEST_BYTES_PER_RECORD = 60;
 
 export interface PackageVariant extends Pick<ExportJob, 'maxPictureEdgeLength'> {
   /** An estimate. */
@@ -36,7 +37,8 @@ interface MeasuredPicture extends ImageSize {
   sizeBytes: number;
 }
 
-async function measurePicture(files: FileSystem, { filePath, width, height }: ExportedPicture) {
+async function measurePicture(files: FileSystem, { row }: ClassifiedPicture) {
+  const { filePath, width, height } = row;
   const path = getOriginalPath(files, filePath);
   if (!(await files.hasPath(path))) {
     return null;
@@ -46,18 +48,13 @@ async function measurePicture(files: FileSystem, { filePath, width, height }: Ex
 }
 
 /** Leaves out the pictures whose file is missing. */
-async function measurePictures(files: FileSystem, pictures: ExportedPicture[]) {
+async function measurePictures(files: FileSystem, pictures: ClassifiedPicture[]) {
   const measuredPictures: MeasuredPicture[] = [];
   for (const chunk of splitIntoChunks(pictures, CONCURRENT_STAT_COUNT)) {
     const results = await Promise.all(chunk.map((picture) => measurePicture(files, picture)));
     measuredPictures.push(...results.filter((result) => result !== null));
   }
   return measuredPictures;
-}
-
-function estimateManifestSize({ entries, plants, markers, pictures }: ListExport): number {
-  const records = [entries, plants.map((plant) => plant.notes), markers, pictures];
-  return JSON.stringify(records).length * JSON_COMPRESSION_RATIO;
 }
 
 function estimatePictureSize(picture: MeasuredPicture, maxEdgeLength = Infinity): number {
@@ -74,9 +71,15 @@ export async function getPackagePreview(
   { database, services }: SystemContext,
   listId: string
 ): Promise<PackagePreview> {
-  const listExport = await buildListExport(database, listId, 'withLocations');
-  const pictures = await measurePictures(services.files, listExport.pictures);
-  const manifestSizeBytes = estimateManifestSize(listExport);
+  const classifiedPictures = await classifyPictures(database, listId);
+  const pictures = await measurePictures(services.files, classifiedPictures);
+  const { recordCount } = await selectRow<{ recordCount: number }>(
+    database,
+    'SELECT plantCount + markerCount + pictureCount AS recordCount FROM plantLists WHERE id = ?',
+    [listId]
+  );
+  // The list's own fields are one more record.
+  const manifestSizeBytes = (recordCount + 1) * MANIFEST_BYTES_PER_RECORD;
 
   function estimateVariant(maxPictureEdgeLength?: number): PackageVariant {
     const sizeBytes = pictures.reduce(
@@ -97,7 +100,7 @@ export async function getPackagePreview(
   return {
     fullSize,
     reducedSize: estimateVariant(reducedEdgeLength ?? MIN_EDGE_LENGTH),
-    sensitivePictureCount: listExport.pictures.filter(({ time }) => time === null).length,
-    missingPictureCount: listExport.pictures.length - pictures.length,
+    sensitivePictureCount: classifiedPictures.filter(({ isSensitive }) => isSensitive).length,
+    missingPictureCount: classifiedPictures.length - pictures.length,
   };
 }

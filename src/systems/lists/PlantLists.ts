@@ -2,7 +2,10 @@ import type { Database, Transaction } from '@/systems/database/Database';
 import { insertRows } from '@/systems/database/Statements';
 import { getUnassignedListId } from '@/systems/lists/PlantListQueries';
 import { type PlantListInput, plantListSchema } from '@/systems/lists/PlantListSchema';
+import { getPictureIds } from '@/systems/pictures/PictureQueries';
+import { deletePictureRows, updatePictureRows } from '@/systems/pictures/Pictures';
 import { consumeListQuota } from '@/systems/purchases/Quota';
+import { NULL_TASK_MONITOR } from '@/systems/tasks/Tasks';
 import type { PlantList } from '@/types/Models';
 
 export const PLANT_LIST_COLUMNS = [
@@ -64,16 +67,16 @@ export async function updatePlantList(
 export function deletePlantList(
   database: Database,
   listId: string,
-  options: ListDeletionOptions
+  options: ListDeletionOptions,
+  monitor = NULL_TASK_MONITOR
 ): Promise<void> {
   return database.runTransaction(async (transaction) => {
+    const pictureIds = await getPictureIds(transaction, { listId });
     if (options.movePicturesToUnassigned) {
-      await transaction.executeStatement('UPDATE pictures SET listId = ? WHERE listId = ?', [
-        await getUnassignedListId(transaction),
-        listId,
-      ]);
+      const value = await getUnassignedListId(transaction);
+      await updatePictureRows(transaction, pictureIds, { column: 'listId', value }, monitor);
     } else {
-      await transaction.executeStatement('DELETE FROM pictures WHERE listId = ?', [listId]);
+      await deletePictureRows(transaction, pictureIds, monitor);
     }
     await transaction.executeStatement('DELETE FROM plantLists WHERE id = ?', [listId]);
   });

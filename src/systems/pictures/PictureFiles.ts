@@ -3,7 +3,7 @@ import type { Services } from '@/types/Services';
 import type { FileSystem } from '@/types/services/FileSystem';
 import type { ImageFile, ResizeOptions } from '@/types/services/ImageEditor';
 
-const PICTURE_DIRECTORY = 'pictures';
+export const PICTURE_DIRECTORY = 'pictures';
 const THUMBNAIL_DIRECTORY = 'thumbnails';
 
 /** The short edge of a 4:3 thumbnail fills a two-column tile on a 3x display. */

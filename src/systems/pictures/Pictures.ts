@@ -5,17 +5,9 @@ import {
   type PictureCaptionInput,
   pictureCaptionSchema,
 } from '@/systems/pictures/PictureCaptionSchema';
-import {
-  NULL_TASK_MONITOR,
-  type TaskMonitor,
-  throwIfCancelled,
-  yieldToEventLoop,
-} from '@/systems/tasks/Tasks';
+import { createBatchRunner } from '@/systems/tasks/Batches';
+import { NULL_TASK_MONITOR, type TaskMonitor } from '@/systems/tasks/Tasks';
 import type { Picture } from '@/types/Models';
-import { splitIntoChunks } from '@/utils/splitIntoChunks';
-
-/** A change to more pictures than this reports progress and can be cancelled. */
-export const PICTURES_PER_BATCH = 1000;
 
 export const PICTURE_COLUMNS = [
   'id',
@@ -70,31 +62,53 @@ async function executeInBatches(
   executeBatch: (idsJson: string) => Promise<unknown>
 ): Promise<void> {
   const sortedIds = await sortByListAndEntry(transaction, pictureIds);
-  const totalCount = sortedIds.length;
-  for (const [index, batch] of splitIntoChunks(sortedIds, PICTURES_PER_BATCH).entries()) {
-    monitor.reportProgress({ completedCount: index * PICTURES_PER_BATCH, totalCount });
-    if (index > 0) {
-      await yieldToEventLoop();
-    }
-    await executeBatch(JSON.stringify(batch));
-    throwIfCancelled(monitor);
-  }
+  const runInBatches = createBatchRunner(monitor, sortedIds.length);
+  await runInBatches(sortedIds, (batch) => executeBatch(JSON.stringify(batch)));
+}
+
+interface PictureChange {
+  column: 'listId' | 'entryId';
+  value: string | null;
+}
+
+/** Sets the list or the label of the pictures, without adding their plants to the list. */
+export function updatePictureRows(
+  transaction: Transaction,
+  pictureIds: string[],
+  { column, value }: PictureChange,
+  monitor: TaskMonitor
+): Promise<void> {
+  return executeInBatches(transaction, pictureIds, monitor, (idsJson) =>
+    transaction.executeStatement(
+      `UPDATE pictures SET ${column} = ?
+       WHERE ${column} IS NOT ? AND id IN (SELECT value FROM json_each(?))`,
+      [value, value, idsJson]
+    )
+  );
+}
+
+/** Deletes the rows. Their files are deleted after the commit; see docs/picture-files.md. */
+export function deletePictureRows(
+  transaction: Transaction,
+  pictureIds: string[],
+  monitor: TaskMonitor
+): Promise<void> {
+  return executeInBatches(transaction, pictureIds, monitor, (idsJson) =>
+    transaction.executeStatement(
+      'DELETE FROM pictures WHERE id IN (SELECT value FROM json_each(?))',
+      [idsJson]
+    )
+  );
 }
 
 function reassignPictures(
   database: Database,
   pictureIds: string[],
-  { column, value }: { column: 'listId' | 'entryId'; value: string | null },
+  change: PictureChange,
   monitor: TaskMonitor
 ): Promise<void> {
   return database.runTransaction(async (transaction) => {
-    await executeInBatches(transaction, pictureIds, monitor, (idsJson) =>
-      transaction.executeStatement(
-        `UPDATE pictures SET ${column} = ?
-         WHERE ${column} IS NOT ? AND id IN (SELECT value FROM json_each(?))`,
-        [value, value, idsJson]
-      )
-    );
+    await updatePictureRows(transaction, pictureIds, change, monitor);
     await addPicturedPlantsToLists(transaction, pictureIds);
   });
 }
@@ -119,19 +133,14 @@ export function movePictures(
   return reassignPictures(database, pictureIds, { column: 'listId', value: listId }, monitor);
 }
 
-/** Deletes the rows. Their files are deleted after the commit; see docs/picture-files.md. */
+/** Runs `deletePictureRows` in its own transaction. */
 export function deletePictures(
   database: Database,
   pictureIds: string[],
   monitor = NULL_TASK_MONITOR
 ): Promise<void> {
   return database.runTransaction((transaction) =>
-    executeInBatches(transaction, pictureIds, monitor, (idsJson) =>
-      transaction.executeStatement(
-        'DELETE FROM pictures WHERE id IN (SELECT value FROM json_each(?))',
-        [idsJson]
-      )
-    )
+    deletePictureRows(transaction, pictureIds, monitor)
   );
 }
 

@@ -6,7 +6,7 @@ import {
 } from '@/systems/tasks/Tasks';
 import { splitIntoChunks } from '@/utils/splitIntoChunks';
 
-const ITEMS_PER_BATCH = 1000;
+export const ITEMS_PER_BATCH = 1000;
 
 /**
  * Returns a function that processes an array in batches, between which touches and renders run.

@@ -1,3 +1,4 @@
+import { useBulkProgress } from '@/components/overlays/useBulkProgress';
 import { DeleteListSheet } from '@/features/lists/detail/DeleteListSheet';
 import { useAction } from '@/hooks/useAction';
 import { useDatabase, useOverlays } from '@/hooks/useRuntime';
@@ -9,6 +10,7 @@ import { getQuotaStatus } from '@/systems/purchases/Quota';
 export function useListDeletion(list: PlantListDetails): () => Promise<void> {
   const database = useDatabase();
   const { showBanner, showSheet } = useOverlays();
+  const runBulkTask = useBulkProgress();
 
   return useAction(async () => {
     const { isUnlocked } = await getQuotaStatus(database);
@@ -16,7 +18,9 @@ export function useListDeletion(list: PlantListDetails): () => Promise<void> {
       <DeleteListSheet list={list} isUnlocked={isUnlocked} onClose={closeSheet} />
     ));
     if (options) {
-      await deletePlantList(database, list.id, options);
+      await runBulkTask('Deleting the list', list.pictureCount, (monitor) =>
+        deletePlantList(database, list.id, options, monitor)
+      );
       showBanner({ tone: 'success', title: 'List deleted' });
     }
   });

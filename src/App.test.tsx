@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { takeLoggedErrors } from 'test/helpers/loggedErrors';
-import { advanceTime, pressButton, renderApp } from 'test/helpers/renderApp';
+import { pressButton, renderApp, settleApp } from 'test/helpers/renderApp';
 import { createTestContext, listFilePaths } from 'test/helpers/testDevice';
 import { createTestPicture } from 'test/helpers/testRecords';
 import { createPlantList } from '@/systems/lists/PlantLists';
@@ -19,7 +19,8 @@ test('Retry after a startup failure opens the existing lists', async () => {
 
 test('Retry after a render error shows the screen again', async () => {
   const context = await createTestContext();
-  await createTestPicture(context);
+  const list = await createPlantList(context.database, { name: 'Ridge Walk' });
+  await createTestPicture(context, { listId: list.id });
   const getFileUri = jest.spyOn(context.services.files, 'getFileUri').mockImplementation(() => {
     throw new Error('injected failure');
   });
@@ -29,7 +30,7 @@ test('Retry after a render error shows the screen again', async () => {
   await pressButton('Retry');
 
   expect(takeLoggedErrors().join()).toContain('injected failure');
-  expect(screen.getByText('1 picture to file')).toBeOnTheScreen();
+  expect(screen.getByText('0 plants · 1 picture')).toBeOnTheScreen();
 });
 
 test('a database from a newer version asks for an update', async () => {
@@ -45,15 +46,19 @@ test('a database from a newer version asks for an update', async () => {
 test('a capture in progress is saved once when Android recreates the activity', async () => {
   const device = await renderApp();
   const { capturePhoto } = device.services.camera;
+  let deliverPhoto = null;
   jest.spyOn(device.services.camera, 'capturePhoto').mockImplementation(async () => {
     const result = await capturePhoto();
-    return new Promise((resolve) => setTimeout(resolve, 5000, result));
+    return new Promise((resolve) => {
+      deliverPhoto = () => resolve(result);
+    });
   });
   await pressButton('Camera');
 
   screen.unmount();
   await renderApp(device);
-  await advanceTime(5000);
+  deliverPhoto();
+  await settleApp();
 
   expect(screen.getByText('1 picture to file')).toBeOnTheScreen();
   expect(listFilePaths(device, '/documents/pictures')).toHaveLength(1);

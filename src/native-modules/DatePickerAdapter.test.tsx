@@ -9,6 +9,11 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   DateTimePickerAndroid: { open: jest.fn() },
 }));
 
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default
+);
+
 /** Returns the props of the library's picker that edits the time. */
 function openTimePicker() {
   if (Platform.OS === 'ios') {

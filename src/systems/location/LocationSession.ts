@@ -1,7 +1,7 @@
 import type { Timestamp } from '@/types/Models';
 import type { LocationFix, LocationProvider } from '@/types/services/LocationProvider';
 
-export const LOCATION_TIMEOUT_MS = 15_000;
+const LOCATION_TIMEOUT_MS = 15_000;
 const TARGET_ACCURACY_M = 50;
 export const MAX_FIX_AGE_MS = 30_000;
 

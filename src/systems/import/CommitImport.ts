@@ -91,10 +91,12 @@ async function insertRecords(
     }));
     return insertPictures(transaction, rows);
   });
-  await runInBatches(markers, (batch) => {
-    const rows = batch.map((marker) => ({
+  // Ascending ids fill the primary key's pages in order; random ones rewrite them at each batch.
+  const markerIds = markers.map(() => transaction.generateId()).sort();
+  await runInBatches([...markers.entries()], (batch) => {
+    const rows = batch.map(([markerIndex, marker]) => ({
       ...marker,
-      id: transaction.generateId(),
+      id: getIndexedId(markerIds, markerIndex),
       listId,
       entryId: marker.entryIndex === null ? null : getIndexedId(entryIds, marker.entryIndex),
       pictureId:

@@ -5,7 +5,7 @@ import {
   MAX_LONG_TEXT_LENGTH,
 } from '@/systems/validation/TextSchemas';
 
-export const MAX_MARKER_TITLE_LENGTH = 200;
+const MAX_MARKER_TITLE_LENGTH = 200;
 
 function createDegreesSchema(label: string, limit: number) {
   return z.number().refine((degrees) => Math.abs(degrees) <= limit, {
